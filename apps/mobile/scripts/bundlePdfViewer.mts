@@ -1,0 +1,3 @@
+export function bundlePdfViewer(): Promise<void> {
+    return Promise.resolve();
+}

@@ -1,0 +1,52 @@
+import { readdir, readFile, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+import { build } from 'esbuild';
+import { z } from 'zod';
+
+export const SERVER_DIR = fileURLToPath(new URL('..', import.meta.url));
+
+const manifestSchema = z.object({ version: z.string(), dependencies: z.record(z.string(), z.string()) });
+
+/** Builds what runs outside the server's bundle: `*.browser.ts` and `*.css` for browsers, `*.worker.ts` for threads. */
+export async function bundleAssets(outdir: string): Promise<void> {
+    const sourceDir = path.join(SERVER_DIR, 'src');
+    const files = (await readdir(sourceDir, { recursive: true })).map((file) => path.join(sourceDir, file));
+    const matching = (pattern: RegExp): string[] => files.filter((file) => pattern.test(file));
+    const common = { outdir, bundle: true, entryNames: '[name]', logLevel: 'error' } as const;
+    await Promise.all([
+        build({ ...common, entryPoints: matching(/\.(browser\.ts|css)$/), minify: true, target: 'es2022' }),
+        build({ ...common, entryPoints: matching(/\.worker\.ts$/), platform: 'node', outExtension: { '.js': '.cjs' } }),
+    ]);
+}
+
+/** Writes a folder that a deploy can upload alone: our code in one file an entry, and the packages to install. */
+export async function bundleServer(entryPoints: { index: string; operator?: string }, outdir: string): Promise<void> {
+    const manifest = manifestSchema.parse(JSON.parse(await readFile(path.join(SERVER_DIR, 'package.json'), 'utf8')));
+    const { '@stowgate/shared': _inlined, ...dependencies } = manifest.dependencies;
+    await build({
+        entryPoints,
+        outdir,
+        bundle: true,
+        platform: 'node',
+        format: 'esm',
+        target: 'node20',
+        sourcemap: true,
+        external: Object.keys(dependencies),
+        logLevel: 'error',
+    });
+    await bundleAssets(path.join(outdir, 'assets'));
+    const deployed = {
+        name: 'stowgate-server',
+        version: manifest.version,
+        private: true,
+        type: 'module',
+        main: 'index.js',
+        engines: { node: '22' },
+        dependencies,
+        // Later releases of these two do not load on Node 20, where the operator's commands may run.
+        overrides: { '@firebase/database-compat': '2.1.7', '@firebase/database-types': '1.0.22' },
+    };
+    await writeFile(path.join(outdir, 'package.json'), `${JSON.stringify(deployed, null, 4)}\n`);
+}

@@ -1,0 +1,81 @@
+import type { IncomingMessage } from 'node:http';
+
+import {
+    accountBar,
+    Refusal,
+    sessionClaimsSchema,
+    sessionEndRefusal,
+    siteOfAddress,
+    type Access,
+    type Company,
+    type Role,
+    type Session,
+    type SessionClaims,
+    type User,
+} from '@stowgate/shared';
+
+import { readAll } from '../infrastructure/database';
+import type { ServerParts } from '../parts';
+import { callerAddress } from './address';
+
+export interface Visitor {
+    ip: string;
+}
+
+export interface Caller extends Visitor {
+    user: User;
+    company: Company;
+    session: Session;
+}
+
+type SignedInAccess = Exclude<Access, 'public'>;
+
+const ROLES_ADMITTED: Record<SignedInAccess, Role[]> = {
+    member: ['guest', 'user', 'admin'],
+    staff: ['user', 'admin'],
+    admin: ['admin'],
+};
+
+/**
+ * The one check behind every signed-in endpoint. An ID token outlives a lock by up to an hour, so the token only
+ * names a session: standing, role and network policy come from the live documents.
+ */
+export async function checkCaller(
+    { db, clock }: ServerParts,
+    verifiedToken: unknown,
+    ip: string,
+    access: SignedInAccess,
+): Promise<Caller> {
+    const claims = claimsOf(verifiedToken);
+    const [session, user, company] = await readAll(db.firestore, [
+        db.sessions.doc(claims.sessionId),
+        db.users.doc(claims.sub),
+        db.companies.doc(claims.companyId),
+    ]);
+    if (!user || session?.userId !== user.id || company?.id !== user.companyId) throw sessionEndRefusal('signed_out');
+
+    const end = accountBar(user, clock.now()) ?? session.endedBy;
+    if (end) throw sessionEndRefusal(end);
+
+    if (company.networkEnforce) {
+        const found = await db.networkSites.where('companyId', '==', company.id).get();
+        const sites = found.docs.map((site) => site.data());
+        if (!siteOfAddress(sites, ip)) throw new Refusal('network_denied');
+    }
+    if (!ROLES_ADMITTED[access].includes(user.role)) throw new Refusal('forbidden');
+    return { user, company, session, ip };
+}
+
+/** `checkCaller` for a plain HTTP request, which carries its ID token as a bearer token. */
+export async function checkBearer(parts: ServerParts, request: IncomingMessage): Promise<Caller> {
+    const idToken = /^Bearer (.+)$/.exec(request.headers.authorization ?? '')?.[1] ?? '';
+    const verifiedToken = await parts.auth.verifyIdToken(idToken).catch(() => undefined);
+    return checkCaller(parts, verifiedToken, callerAddress(request, parts.settings.proxyHops), 'member');
+}
+
+function claimsOf(verifiedToken: unknown): SessionClaims {
+    const claims = sessionClaimsSchema.safeParse(verifiedToken);
+    // Without a `sessionEnd` fact: the token may merely have expired, and a fresh one will do.
+    if (!claims.success) throw new Refusal('signed_out');
+    return claims.data;
+}

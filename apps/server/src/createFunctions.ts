@@ -1,0 +1,59 @@
+import { onCall, onRequest, type HttpsFunction } from 'firebase-functions/https';
+import { onSchedule, type ScheduleFunction } from 'firebase-functions/scheduler';
+
+import { routeCall } from './api/callRouter';
+import type { Handlers } from './api/handlers';
+import { adminHandlers } from './features/admin/api/adminHandlers';
+import { fileHandlers } from './features/files/api/fileHandlers';
+import { linkHandlers } from './features/links/api/linkHandlers';
+import { linksEndpoint } from './features/links/api/linksEndpoint';
+import { mfaHandlers } from './features/mfa/api/mfaHandlers';
+import { relayHandlers } from './features/relay/api/relayHandlers';
+import { reportHandlers } from './features/reports/api/reportHandlers';
+import { sessionHandlers } from './features/session/api/sessionHandlers';
+import { blobsEndpoint } from './features/transfers/api/blobsEndpoint';
+import { transferHandlers } from './features/transfers/api/transferHandlers';
+import { userImportHandlers } from './features/userImport/api/userImportHandlers';
+import { sweep } from './jobs/sweep';
+import type { ServerParts } from './parts';
+
+const handlers: Partial<Handlers> = {
+    clientConfig: ({ settings }) => Promise.resolve(settings.clientConfig),
+    ...adminHandlers,
+    ...fileHandlers,
+    ...linkHandlers,
+    ...mfaHandlers,
+    ...relayHandlers,
+    ...reportHandlers,
+    ...sessionHandlers,
+    ...transferHandlers,
+    ...userImportHandlers,
+};
+
+export interface ServerFunctions {
+    api: HttpsFunction;
+    blobs: HttpsFunction;
+    links: HttpsFunction;
+    sweep: ScheduleFunction;
+}
+
+/** The parts are made on first use, because a deploy loads this code where there are no secrets. */
+export function createFunctions(makeParts: () => ServerParts): ServerFunctions {
+    const parts = once(makeParts);
+    const blobs = once(() => blobsEndpoint(parts()));
+    const links = once(() => linksEndpoint(parts()));
+    const callable = once(() =>
+        onCall({ cors: parts().settings.allowedOrigins }, (request) => routeCall(parts(), handlers, request)),
+    );
+    return {
+        api: onRequest((request, response) => callable()(request, response)),
+        blobs: onRequest((request, response) => void blobs()(request, response)),
+        links: onRequest((request, response) => void links()(request, response)),
+        sweep: onSchedule('every 15 minutes', () => sweep(parts())),
+    };
+}
+
+function once<Value>(make: () => Value): () => Value {
+    let value: Value | undefined;
+    return () => (value ??= make());
+}

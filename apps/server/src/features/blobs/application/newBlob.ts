@@ -1,0 +1,15 @@
+import { randomBytes } from 'node:crypto';
+
+import type { BlobRecord } from '@stowgate/shared';
+
+import type { ServerParts } from '../../../parts';
+
+const BLOB_KEY_BYTES = 32;
+
+type BlobDraft = Pick<BlobRecord, 'id' | 'companyId' | 'ownerUserId' | 'purpose' | 'sizeBytes' | 'upload'>;
+
+/** The record to commit before any of the blob's bytes are accepted. */
+export function newBlob({ keys, clock }: ServerParts, draft: BlobDraft): BlobRecord {
+    const key = keys.seal(randomBytes(BLOB_KEY_BYTES), `blobs/${draft.id}`);
+    return { ...draft, key, state: 'open', checksum: null, touchedAt: clock.now() };
+}

@@ -1,0 +1,7 @@
+import express, { type Express } from 'express';
+
+import type { ServerParts } from '../../../parts';
+
+export function blobsEndpoint(_parts: ServerParts): Express {
+    return express();
+}

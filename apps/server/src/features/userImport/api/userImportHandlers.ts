@@ -1,0 +1,3 @@
+import type { Handlers } from '../../../api/handlers';
+
+export const userImportHandlers = {} satisfies Partial<Handlers>;

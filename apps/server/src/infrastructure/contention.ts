@@ -1,0 +1,29 @@
+import { Refusal } from '@stowgate/shared';
+import { GrpcStatus } from 'firebase-admin/firestore';
+import pRetry from 'p-retry';
+
+const LOST_RACE_CODES: unknown[] = [GrpcStatus.FAILED_PRECONDITION, GrpcStatus.ALREADY_EXISTS, GrpcStatus.ABORTED];
+const GIVE_UP_AFTER_MS = 20_000;
+
+function lostRace(error: unknown): boolean {
+    return error instanceof Error && 'code' in error && LOST_RACE_CODES.includes(error.code);
+}
+
+/**
+ * Runs `attempt` again whenever its commit loses a race. The attempt reads without locks and commits with
+ * `lastUpdateTime` preconditions or `create`, because plain transactions collapse on a hot document.
+ */
+export async function retryLostRaces<Result>(attempt: () => Promise<Result>): Promise<Result> {
+    try {
+        return await pRetry(attempt, {
+            retries: Infinity,
+            minTimeout: 10,
+            maxTimeout: 500,
+            randomize: true,
+            maxRetryTime: GIVE_UP_AFTER_MS,
+            shouldRetry: ({ error }) => lostRace(error),
+        });
+    } catch (error) {
+        throw lostRace(error) ? new Refusal('busy') : error;
+    }
+}

@@ -1,0 +1,81 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { closeSync, mkdirSync, openSync } from 'node:fs';
+import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+const READY_WITHIN_MS = 180_000;
+const STOP_WITHIN_MS = 60_000;
+
+export interface Service {
+    pid: number;
+    /** Resolves when the process ends, for whatever reason. */
+    exited: Promise<unknown>;
+    stop(signal?: NodeJS.Signals): Promise<void>;
+}
+
+interface ServiceOptions {
+    name: string;
+    command: string;
+    args: string[];
+    cwd: string;
+    env: Record<string, string>;
+    logFile: string;
+    isReady(): Promise<boolean>;
+    signal?: AbortSignal;
+}
+
+/**
+ * Starts a program in its own process group, so that Ctrl-C reaches it only through `stop`: the Firebase CLI saves
+ * its data on one SIGINT and abandons it on a second.
+ */
+export async function startService(options: ServiceOptions): Promise<Service> {
+    mkdirSync(path.dirname(options.logFile), { recursive: true });
+    const log = openSync(options.logFile, 'w');
+    const child = spawn(options.command, options.args, {
+        cwd: options.cwd,
+        env: { ...process.env, ...options.env },
+        stdio: ['ignore', log, log],
+        detached: true,
+    });
+    closeSync(log);
+    await once(child, 'spawn');
+    const pid = Number(child.pid);
+
+    function killGroup(): void {
+        try {
+            process.kill(-pid, 'SIGKILL');
+        } catch {
+            // The group has already gone.
+        }
+    }
+    process.once('exit', killGroup);
+    let running = true;
+    const exited = once(child, 'exit').finally(() => {
+        running = false;
+        process.off('exit', killGroup);
+        killGroup();
+    });
+
+    async function stop(signal: NodeJS.Signals = 'SIGINT'): Promise<void> {
+        const overdue = setTimeout(killGroup, STOP_WITHIN_MS);
+        child.kill(signal);
+        await exited;
+        clearTimeout(overdue);
+    }
+
+    const deadline = Date.now() + READY_WITHIN_MS;
+    while (!(await options.isReady().catch(() => false))) {
+        if (!running || options.signal?.aborted || Date.now() > deadline) {
+            await stop('SIGKILL');
+            throw new Error(`${options.name} did not start. See ${options.logFile}`);
+        }
+        await sleep(100);
+    }
+    return { pid, exited, stop };
+}
+
+export async function answers(url: string): Promise<boolean> {
+    await (await fetch(url)).arrayBuffer();
+    return true;
+}

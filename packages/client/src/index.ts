@@ -1,0 +1,8 @@
+export * from './client';
+export * from './connectivity';
+export * from './files';
+export * from './liveData';
+export * from './observable';
+export * from './presence';
+export * from './transfers';
+export type { SessionState, SessionControl } from './session';

@@ -1,0 +1,4 @@
+export * from './blobStore';
+export * from './calls';
+export * from './chunks';
+export * from './documents';

@@ -1,0 +1,91 @@
+import { z } from 'zod';
+
+import { byteCountSchema, idSchema, momentSchema } from '../core';
+
+const between = (min: number, max: number): z.ZodInt => {
+    const message = `Enter a whole number from ${min} to ${max}`;
+    return z.int(message).min(min, message).max(max, message);
+};
+
+export const policySchema = z.object({
+    pwMinLen: between(8, 64),
+    pwClasses: between(1, 4),
+    /** 0 means never. */
+    pwExpiryDays: between(0, 3650),
+    pwHistory: between(0, 10),
+    deviceMode: z.enum(['open', 'approval']),
+    networkEnforce: z.boolean(),
+    remoteAccess: z.boolean(),
+    secondFactor: z.enum(['optional', 'admins', 'all']),
+    blockScreenshots: z.boolean(),
+});
+export type Policy = z.output<typeof policySchema>;
+
+const companySchema = policySchema.extend({
+    id: idSchema,
+    /** The company ID that people type at sign-in, in lower case. */
+    code: z.string(),
+    name: z.string(),
+    createdAt: momentSchema,
+});
+export type Company = z.output<typeof companySchema>;
+
+export const roleSchema = z.enum(['user', 'admin', 'guest']);
+export type Role = z.output<typeof roleSchema>;
+export const ROLE_LABELS: Record<Role, string> = { user: 'User', admin: 'Admin', guest: 'Guest' };
+
+const userSchema = z.object({
+    id: idSchema,
+    companyId: idSchema,
+    /** In lower case. */
+    loginId: z.string(),
+    name: z.string(),
+    email: z.string(),
+    role: roleSchema,
+    /** Always null for a guest, who is granted folders by name only. */
+    groupId: idSchema.nullable(),
+    myBoxId: idSchema,
+    quotaBytes: byteCountSchema,
+    usedBytes: z.int(),
+    /** Promised to unfinished uploads. */
+    reservedBytes: z.int(),
+    status: z.enum(['active', 'locked', 'deactivated']),
+    /** When a guest's access ends. */
+    accessEndsAt: momentSchema.nullable(),
+    pwChangedAt: momentSchema,
+    mustChangePassword: z.boolean(),
+    hasSecondFactor: z.boolean(),
+    authUid: z.string(),
+    createdAt: momentSchema,
+});
+export type User = z.output<typeof userSchema>;
+
+const groupSchema = z.object({
+    id: idSchema,
+    companyId: idSchema,
+    name: z.string(),
+    canCreateLink: z.boolean(),
+    canCreateFolder: z.boolean(),
+});
+export type Group = z.output<typeof groupSchema>;
+
+const networkSiteSchema = z.object({
+    id: idSchema,
+    companyId: idSchema,
+    name: z.string(),
+    cidrs: z.array(z.string()),
+});
+export type NetworkSite = z.output<typeof networkSiteSchema>;
+
+export const companyCollections = {
+    companies: companySchema,
+    users: userSchema,
+    groups: groupSchema,
+    networkSites: networkSiteSchema,
+    /** Keeps user IDs unique in a company. Its id is `loginNameId(companyId, loginId)`. */
+    loginNames: z.object({ id: z.string(), userId: idSchema }),
+};
+
+export function loginNameId(companyId: string, loginId: string): string {
+    return `${companyId}_${encodeURIComponent(loginId)}`;
+}

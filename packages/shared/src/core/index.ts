@@ -1,0 +1,4 @@
+export * from './clientConfig';
+export * from './defineCall';
+export * from './fields';
+export * from './refusal';

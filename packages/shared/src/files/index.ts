@@ -1,0 +1,5 @@
+export * from './calls';
+export * from './documents';
+export * from './names';
+export * from './rights';
+export * from './uploads';

@@ -1,0 +1,2 @@
+export const linkCalls = {};
+export const linkCollections = {};

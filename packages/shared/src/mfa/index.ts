@@ -1,0 +1,2 @@
+export const mfaCalls = {};
+export const mfaCollections = {};

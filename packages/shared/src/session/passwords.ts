@@ -1,0 +1,25 @@
+import { z } from 'zod';
+
+import type { Policy } from '../company';
+
+const CHARACTER_CLASSES = [/\p{Ll}/u, /\p{Lu}/u, /\p{Nd}/u, /[^\p{Ll}\p{Lu}\p{Nd}]/u];
+
+/** Never trimmed: a space is as good a character as any. */
+export const passwordSchema = z.string().min(1, 'Enter a password').max(256, 'Use at most 256 characters');
+
+export interface PasswordRule {
+    text: string;
+    met: boolean;
+}
+
+export function passwordRules(policy: Pick<Policy, 'pwMinLen' | 'pwClasses'>, password: string): PasswordRule[] {
+    const typed = password.normalize('NFC');
+    const rules = [{ text: `At least ${policy.pwMinLen} characters`, met: [...typed].length >= policy.pwMinLen }];
+    if (policy.pwClasses > 1) {
+        rules.push({
+            text: `At least ${policy.pwClasses} of: lower case, upper case, digits, symbols`,
+            met: CHARACTER_CLASSES.filter((pattern) => pattern.test(typed)).length >= policy.pwClasses,
+        });
+    }
+    return rules;
+}

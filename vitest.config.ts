@@ -1,0 +1,18 @@
+import { defineConfig } from 'vitest/config';
+
+const project = (name: string, include: string[]) => ({
+    test: { name, include, testTimeout: 120_000, hookTimeout: 120_000 },
+});
+
+export default defineConfig({
+    test: {
+        maxWorkers: Number(process.env.TEST_WORKERS ?? 2),
+        silent: 'passed-only',
+        projects: [
+            project('unit', ['{apps,packages}/*/src/**/*.test.ts', 'dev/**/*.test.ts']),
+            project('integration', ['test/integration/**/*.test.ts']),
+            project('faults', ['test/faults/**/*.test.ts']),
+            project('s3', ['test/s3/**/*.test.ts']),
+        ],
+    },
+});
