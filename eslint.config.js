@@ -48,9 +48,15 @@ export default defineConfig(
             'import/no-restricted-paths': ['error', { zones: [...featureZones, ...layerZones] }],
             // The compiler and Knip check these, and far faster.
             ...Object.fromEntries(
-                ['named', 'namespace', 'default', 'export', 'no-unresolved', 'no-named-as-default', 'no-named-as-default-member'].map(
-                    (rule) => [`import/${rule}`, 'off'],
-                ),
+                [
+                    'named',
+                    'namespace',
+                    'default',
+                    'export',
+                    'no-unresolved',
+                    'no-named-as-default',
+                    'no-named-as-default-member',
+                ].map((rule) => [`import/${rule}`, 'off']),
             ),
         },
     },

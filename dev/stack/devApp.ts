@@ -34,8 +34,12 @@ export async function serveDevApp({ port, serverUrl, stateDir, signal }: DevAppO
 /** A web build of the dev entry point, which talks to the front that serves it. */
 export async function exportDevApp(outDir: string): Promise<void> {
     await bundleAppAssets(APP_DIR);
-    await promisify(execFile)(packageBin('expo'), ['export', '--platform', 'web', '--no-minify', '--output-dir', outDir], {
-        cwd: APP_DIR,
-        env: { ...process.env, ...EXPO_ENV },
-    });
+    await promisify(execFile)(
+        packageBin('expo'),
+        ['export', '--platform', 'web', '--no-minify', '--output-dir', outDir],
+        {
+            cwd: APP_DIR,
+            env: { ...process.env, ...EXPO_ENV },
+        },
+    );
 }

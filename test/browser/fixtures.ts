@@ -86,7 +86,9 @@ export async function openTab(page: Page, name: string) {
 export async function checkScreen(page: Page, name: string) {
     const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
     const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-    const findings = serious.map(({ id, nodes }) => `${id}: ${nodes.map((node) => node.html.slice(0, 200)).join(' | ')}`);
+    const findings = serious.map(
+        ({ id, nodes }) => `${id}: ${nodes.map((node) => node.html.slice(0, 200)).join(' | ')}`,
+    );
     if (process.env.SCREENSHOT_DIR) await picture(page, path.join(process.env.SCREENSHOT_DIR, name));
     expect(findings, `accessibility of ${name}`).toEqual([]);
 }

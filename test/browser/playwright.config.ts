@@ -18,7 +18,11 @@ export default defineConfig({
         launchOptions: {
             executablePath: requireProgram('chromium'),
             // No name but localhost resolves, so nothing leaves loopback.
-            args: ['--disable-gpu', '--disable-quic', '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1'],
+            args: [
+                '--disable-gpu',
+                '--disable-quic',
+                '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
+            ],
         },
     },
 });

@@ -17,12 +17,12 @@ const UNCOMPILED_PACKAGES = [
 const project = (platform) => ({
     preset: `jest-expo/${platform}`,
     displayName: platform,
-    rootDir: path.join(__dirname, '../..'),
-    roots: ['<rootDir>/test/phone'],
+    rootDir: path.join(__dirname, '..'),
+    roots: ['<rootDir>/phone'],
     testMatch: ['**/*.test.ts?(x)'],
-    testEnvironment: '<rootDir>/test/phone/support/environment.cjs',
+    testEnvironment: '<rootDir>/phone/support/environment.cjs',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/test/phone/support/setup.ts'],
+    setupFilesAfterEnv: ['<rootDir>/phone/support/setup.ts'],
     transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
 });
 

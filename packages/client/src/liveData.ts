@@ -1,4 +1,11 @@
-import { CALL_TIMEOUT_MS, isRefusal, parseDocument, Refusal, type CollectionName, type DocumentOf } from '@stowgate/shared';
+import {
+    CALL_TIMEOUT_MS,
+    isRefusal,
+    parseDocument,
+    Refusal,
+    type CollectionName,
+    type DocumentOf,
+} from '@stowgate/shared';
 import {
     collection,
     doc,
@@ -93,7 +100,8 @@ export function createLiveData(firestore: Firestore, lease: Lease, connectivity:
                 (snapshot) => {
                     for (const { type, oldIndex, newIndex, doc: changed } of snapshot.docChanges()) {
                         if (type !== 'added') rows.splice(oldIndex, 1);
-                        if (type !== 'removed') rows.splice(newIndex, 0, parseDocument(spec.collection, changed.data()));
+                        if (type !== 'removed')
+                            rows.splice(newIndex, 0, parseDocument(spec.collection, changed.data()));
                     }
                     if (snapshot.metadata.fromCache) noteCached(snapshot.docChanges().length);
                     else next([...rows]);

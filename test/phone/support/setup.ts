@@ -9,7 +9,12 @@ import './native/security';
 const { outside } = globalThis;
 
 jest.mock('firebase/app', () => globalThis.outside.firebaseApp);
-jest.mock('firebase/firestore', () => globalThis.outside.firebaseFirestore);
+// The SDK does not recognise the sandbox's arrays and dates, so values are copied out to it.
+jest.mock('firebase/firestore', () => {
+    const { firebaseFirestore, structuredClone } = globalThis.outside;
+    const where = (field, operator, value) => firebaseFirestore.where(field, operator, structuredClone(value));
+    return { ...firebaseFirestore, where };
+});
 jest.mock('firebase/functions', () => globalThis.outside.firebaseFunctions);
 // The SDK's Node build has no React Native persistence.
 jest.mock('firebase/auth', () => ({
@@ -20,6 +25,9 @@ jest.mock('firebase/auth', () => ({
 Object.assign(globalThis, { fetch: outside.fetch, AbortController: outside.AbortController });
 configure({ asyncUtilTimeout: 20_000 });
 
-// Listeners bring changes from the emulators at any moment, which no act() can cover.
-const reportError = console.error;
-console.error = (...args) => !String(args[0]).includes('not wrapped in act') && reportError(...args);
+// Listeners bring changes at any moment, which no act() can cover. The deprecation is React Navigation's.
+const NOT_OURS = /not wrapped in act|InteractionManager has been deprecated/;
+for (const level of ['error', 'warn']) {
+    const report = console[level];
+    console[level] = (...args) => !NOT_OURS.test(String(args[0])) && report(...args);
+}

@@ -17,6 +17,8 @@ const blobSchema = z.object({
     checksum: digestSchema.nullable(),
     /** When it was last worked on, to within a day. */
     touchedAt: momentSchema,
+    /** A link may serve it until then, so it outlasts its file's version history. */
+    keepUntil: momentSchema.nullable(),
     /** Where a file's blob is headed. Keeping it here makes an upload one write, not two. */
     upload: uploadIntentSchema.nullable(),
 });

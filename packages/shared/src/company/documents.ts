@@ -18,6 +18,8 @@ export const policySchema = z.object({
     remoteAccess: z.boolean(),
     secondFactor: z.enum(['optional', 'admins', 'all']),
     blockScreenshots: z.boolean(),
+    /** The longest idle time before a phone locks or a browser signs out. 0 leaves it to each user. */
+    idleMinutes: between(0, 1440),
 });
 export type Policy = z.output<typeof policySchema>;
 
@@ -55,6 +57,9 @@ const userSchema = z.object({
     pwChangedAt: momentSchema,
     mustChangePassword: z.boolean(),
     hasSecondFactor: z.boolean(),
+    /** A reset is an admin's only way into a My Box, so the user is told of one for 30 days. */
+    passwordResetAt: momentSchema.nullable(),
+    secondFactorResetAt: momentSchema.nullable(),
     authUid: z.string(),
     createdAt: momentSchema,
 });

@@ -12,11 +12,18 @@ export const adminHandlers = {
     },
     async saveSharedFolder({ db, clock }, { user }, { folderId, name, members }) {
         const batch = db.firestore.batch();
-        for (const grant of (await db.folderAccess.where('folderId', '==', folderId).get()).docs) batch.delete(grant.ref);
+        for (const grant of (await db.folderAccess.where('folderId', '==', folderId).get()).docs)
+            batch.delete(grant.ref);
         batch.set(db.folders.doc(folderId), newRootFolder({ id: folderId, kind: 'shared', name }, user, clock.now()));
         for (const member of members) {
             const id = folderAccessId(folderId, member.principalId);
-            batch.set(db.folderAccess.doc(id), { ...member, id, companyId: user.companyId, folderId, folderName: name });
+            batch.set(db.folderAccess.doc(id), {
+                ...member,
+                id,
+                companyId: user.companyId,
+                folderId,
+                folderName: name,
+            });
         }
         await batch.commit();
     },

@@ -16,6 +16,7 @@ const STARTING_POLICY: Policy = {
     remoteAccess: true,
     secondFactor: 'optional',
     blockScreenshots: false,
+    idleMinutes: 0,
 };
 
 export interface NewCompany {

@@ -25,6 +25,8 @@ export async function createUser(parts: ServerParts, company: Company, actor: Ac
         pwChangedAt: now,
         mustChangePassword: true,
         hasSecondFactor: false,
+        passwordResetAt: null,
+        secondFactorResetAt: null,
         authUid: userId,
         createdAt: now,
     };
@@ -38,7 +40,12 @@ export async function createUser(parts: ServerParts, company: Company, actor: Ac
         transaction.create(db.users.doc(userId), user);
         transaction.create(db.credentials.doc(userId), { id: userId, hashes: [hash] });
         transaction.create(db.folders.doc(myBox.id), myBox);
-        logAction(parts, transaction, actor, { area: 'users', action: 'Created user', targetId: userId, targetName: user.name });
+        logAction(parts, transaction, actor, {
+            area: 'users',
+            action: 'Created user',
+            targetId: userId,
+            targetName: user.name,
+        });
     });
     await auth.createUser({ uid: userId, email: `${userId}@stowgate.invalid` });
 }

@@ -11,5 +11,5 @@ type BlobDraft = Pick<BlobRecord, 'id' | 'companyId' | 'ownerUserId' | 'purpose'
 /** The record to commit before any of the blob's bytes are accepted. */
 export function newBlob({ keys, clock }: ServerParts, draft: BlobDraft): BlobRecord {
     const key = keys.seal(randomBytes(BLOB_KEY_BYTES), `blobs/${draft.id}`);
-    return { ...draft, key, state: 'open', checksum: null, touchedAt: clock.now() };
+    return { ...draft, key, state: 'open', checksum: null, keepUntil: null, touchedAt: clock.now() };
 }

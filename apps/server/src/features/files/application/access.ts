@@ -24,7 +24,7 @@ export async function openFolder(parts: ServerParts, user: User, folderId: strin
     const folder = (await parts.db.folders.doc(folderId).get()).data();
     if (folder?.companyId !== user.companyId) throw new Refusal('not_found');
     if (!allows(await rightOn(parts, user, folder.rootId), needed)) throw new Refusal('forbidden');
-    for (let above: Folder | undefined = folder; above?.parentId; ) {
+    for (let above: Folder | undefined = folder; above?.parentId;) {
         if (above.deletedAt) throw new Refusal('not_found');
         above = (await parts.db.folders.doc(above.parentId).get()).data();
     }

@@ -4,7 +4,11 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { Writer } from '../../../infrastructure/database';
 import type { ServerParts } from '../../../parts';
 
-export async function liveSessionsOf({ db }: ServerParts, transaction: Transaction, userId: string): Promise<Session[]> {
+export async function liveSessionsOf(
+    { db }: ServerParts,
+    transaction: Transaction,
+    userId: string,
+): Promise<Session[]> {
     const live = await transaction.get(db.sessions.where('userId', '==', userId).where('endedBy', '==', null));
     return live.docs.map((session) => session.data());
 }

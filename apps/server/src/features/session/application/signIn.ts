@@ -8,12 +8,19 @@ import { derivedId } from '../../../infrastructure/derivedId';
 import { passwordMatches } from '../../../infrastructure/passwordHash';
 import type { ServerParts } from '../../../parts';
 
-export async function signIn(parts: ServerParts, _visitor: Visitor, input: CallInput<'signIn'>): Promise<{ token: string }> {
+export async function signIn(
+    parts: ServerParts,
+    _visitor: Visitor,
+    input: CallInput<'signIn'>,
+): Promise<{ token: string }> {
     const { db, auth, clock } = parts;
     const company = (await db.companies.where('code', '==', input.company).get()).docs[0]?.data();
     const name = company && (await db.loginNames.doc(loginNameId(company.id, input.user)).get()).data();
     if (!name) throw new Refusal('bad_password');
-    const [user, credential] = await readAll(db.firestore, [db.users.doc(name.userId), db.credentials.doc(name.userId)]);
+    const [user, credential] = await readAll(db.firestore, [
+        db.users.doc(name.userId),
+        db.credentials.doc(name.userId),
+    ]);
     const hash = credential?.hashes[0];
     if (!user || !hash || !(await passwordMatches(hash, input.password))) throw new Refusal('bad_password');
     const now = clock.now();
@@ -27,8 +34,22 @@ export async function signIn(parts: ServerParts, _visitor: Visitor, input: CallI
     const leaseUntil = new Date(Date.now() + LEASE_MS);
     await db.firestore
         .batch()
-        .set(db.devices.doc(deviceId), { ...owner, id: deviceId, name: deviceName, type, state: 'approved', lastSeenAt: now })
-        .create(db.sessions.doc(sessionId), { ...owner, id: sessionId, deviceId, deviceType: type, endedBy: null, leaseUntil })
+        .set(db.devices.doc(deviceId), {
+            ...owner,
+            id: deviceId,
+            name: deviceName,
+            type,
+            state: 'approved',
+            lastSeenAt: now,
+        })
+        .create(db.sessions.doc(sessionId), {
+            ...owner,
+            id: sessionId,
+            deviceId,
+            deviceType: type,
+            endedBy: null,
+            leaseUntil,
+        })
         .commit();
     return { token: await auth.createCustomToken(user.authUid, { companyId: company.id, role: user.role, sessionId }) };
 }

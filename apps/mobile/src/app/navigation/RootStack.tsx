@@ -1,0 +1,59 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+
+import { useIsWide } from '../../styles/useIsWide';
+import { SCREENS, TABS, useAllowed } from './destinations';
+import type { ParamList } from './hooks';
+import { TabBar } from './TabBar';
+
+const Stack = createStackNavigator<ParamList>();
+const Tabs = createBottomTabNavigator();
+
+const screenLayout = ({ children }: PropsWithChildren): ReactElement => <FocusedOnly>{children}</FocusedOnly>;
+
+export function RootStack(): ReactElement {
+    const screens = useAllowed(SCREENS);
+    return (
+        <Stack.Navigator screenLayout={screenLayout} screenOptions={{ headerShown: false, cardStyle: styles.fill }}>
+            <Stack.Screen name="Home" component={HomeTabs} />
+            {screens.map(({ name, component, title }) => (
+                <Stack.Screen key={name} name={name} component={component} options={{ title }} />
+            ))}
+        </Stack.Navigator>
+    );
+}
+
+function HomeTabs(): ReactElement {
+    const isWide = useIsWide();
+    const tabs = useAllowed(TABS);
+    return (
+        <Tabs.Navigator
+            backBehavior="fullHistory"
+            screenLayout={screenLayout}
+            screenOptions={{ headerShown: false }}
+            tabBar={({ state, navigation }) =>
+                !isWide && (
+                    <TabBar tabs={tabs} active={state.routes[state.index]?.name} onSelect={navigation.navigate} />
+                )
+            }
+        >
+            {tabs.map(({ name, component, title }) => (
+                <Tabs.Screen key={name} name={name} component={component} options={{ title }} />
+            ))}
+        </Tabs.Navigator>
+    );
+}
+
+/** In a browser a covered screen would still take the keyboard's focus. */
+function FocusedOnly({ children }: PropsWithChildren): ReactElement {
+    const covered = !useIsFocused() && Platform.OS === 'web';
+    return <View style={covered ? styles.gone : styles.fill}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+    fill: { flex: 1 },
+    gone: { display: 'none' },
+});

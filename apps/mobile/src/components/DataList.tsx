@@ -1,0 +1,55 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FLOATING_CLEARANCE_PT, space } from '../styles/tokens';
+import { Awaiting } from './EmptyState';
+
+export interface RowSource<Item> {
+    rows: Item[] | null;
+    error: { message: string } | null;
+    retry: () => void;
+    loadMore?: () => void;
+}
+
+export interface DataListProps<Item> {
+    source: RowSource<Item>;
+    renderRow: (item: Item) => ReactElement;
+    empty: ReactElement;
+    /** Scrolls away with the rows. */
+    header?: ReactElement;
+}
+
+/** A long list with its loading, failed and empty states. It fills a `Page` whose layout is `list`. */
+export function DataList<Item extends { id: string }>(props: DataListProps<Item>): ReactElement {
+    const { source, renderRow, empty, header } = props;
+    return (
+        <View style={styles.frame}>
+            <FlashList
+                // So that the keyboard can scroll a list whose rows are not pressable.
+                tabIndex={0}
+                data={source.rows ?? []}
+                keyExtractor={(item) => item.id}
+                renderItem={({ item }) => renderRow(item)}
+                ListHeaderComponent={header}
+                ListHeaderComponentStyle={styles.header}
+                ListEmptyComponent={source.rows ? empty : <Awaiting error={source.error} retry={source.retry} />}
+                onEndReached={source.loadMore}
+                onEndReachedThreshold={1.5}
+                onRefresh={source.retry}
+                refreshing={false}
+                // New rows arrive at the top of live lists, and should be seen to.
+                maintainVisibleContentPosition={{ disabled: true }}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+            />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    // Rows have their own padding, and should still line up with the header.
+    frame: { flex: 1, marginHorizontal: -space.sm },
+    header: { paddingHorizontal: space.sm },
+    content: { paddingBottom: FLOATING_CLEARANCE_PT },
+});

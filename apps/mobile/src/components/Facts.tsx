@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { space } from '../styles/tokens';
+import { Words } from './Words';
+
+/** Labels with their values, such as a file's metadata. A fact without a value is left out. */
+export function Facts({ facts }: { facts: Record<string, string | null | undefined> }): ReactElement {
+    const known = Object.entries(facts).filter(([, value]) => value);
+    return (
+        <View style={styles.list}>
+            {known.map(([label, value]) => (
+                <View key={label} style={styles.fact}>
+                    <Words size="label" color="secondary" style={styles.label}>
+                        {label}
+                    </Words>
+                    <Words size="label" selectable style={styles.value}>
+                        {value}
+                    </Words>
+                </View>
+            ))}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    list: { gap: 10 },
+    fact: { flexDirection: 'row', gap: space.md },
+    label: { width: '32%' },
+    value: { flex: 1, minWidth: 0 },
+});

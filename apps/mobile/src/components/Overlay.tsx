@@ -1,0 +1,42 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, radius, shadows, space } from '../styles/tokens';
+
+interface OverlayProps extends PropsWithChildren {
+    label: string;
+    position: 'center' | 'flex-end';
+    onClose: () => void;
+}
+
+/** A card over a scrim. It is shown for as long as it is mounted; Back, Escape and the scrim close it. */
+export function Overlay({ label, position, onClose, children }: OverlayProps): ReactElement {
+    const { top, bottom } = useSafeAreaInsets();
+    const margins = { marginTop: top + space.md, marginBottom: bottom + space.md };
+    return (
+        <Modal aria-label={label} transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+            <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { justifyContent: position }]}>
+                <View style={[styles.card, margins]}>{children}</View>
+                <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+            </KeyboardAvoidingView>
+        </Modal>
+    );
+}
+
+const styles = StyleSheet.create({
+    scrim: { flex: 1, alignItems: 'center', paddingHorizontal: space.md, backgroundColor: colors.scrim },
+    card: {
+        // Before the scrim in the focus order, and above it on the screen.
+        zIndex: 1,
+        flexShrink: 1,
+        width: '100%',
+        maxWidth: 440,
+        overflow: 'hidden',
+        borderRadius: radius.xl,
+        borderWidth: 1,
+        borderColor: colors.borderStrong,
+        backgroundColor: colors.card,
+        boxShadow: shadows.floating,
+    },
+});

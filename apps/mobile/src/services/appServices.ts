@@ -1,0 +1,42 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { connect, type Client } from '@stowgate/client';
+import { clientConfigSchema, type DeviceIdentity } from '@stowgate/shared';
+import { addNetworkStateListener } from 'expo-network';
+
+import type { AppSettings } from '../config/appSettings';
+import { deviceIdentity } from './deviceIdentity';
+import { createListCache, type ListCache } from './listCache';
+import { listStorage } from './listStorage';
+import { tokenPersistence } from './tokenPersistence';
+
+/** What an entry point hands to the app. */
+export interface AppServices {
+    /** The one client. Rejects on a first start with no network, and may then be asked again. */
+    connect(): Promise<Client>;
+    deviceIdentity(): Promise<DeviceIdentity>;
+    listCache: ListCache;
+}
+
+export function createAppServices({ serverUrl }: AppSettings): AppServices {
+    let connecting: Promise<Client> | undefined;
+    return {
+        deviceIdentity,
+        listCache: createListCache(listStorage),
+        connect: () =>
+            (connecting ??= connectRemembering(serverUrl).catch((error: unknown) => {
+                connecting = undefined;
+                throw error;
+            })),
+    };
+}
+
+/** Starts from the server's settings as last seen, so that a cold start needs no network. */
+async function connectRemembering(serverUrl: string): Promise<Client> {
+    const key = `config:${serverUrl}`;
+    const knownConfig = clientConfigSchema.safeParse(JSON.parse((await AsyncStorage.getItem(key)) ?? 'null')).data;
+    const client = await connect({ serverUrl, knownConfig, persistence: tokenPersistence });
+    const current = knownConfig ? client.currentConfig() : Promise.resolve(client.config);
+    current.then((config) => AsyncStorage.setItem(key, JSON.stringify(config))).catch(client.connectivity.check);
+    addNetworkStateListener(() => void client.connectivity.check());
+    return client;
+}

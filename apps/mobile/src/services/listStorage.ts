@@ -1,0 +1,5 @@
+import Storage from 'expo-sqlite/kv-store';
+
+import type { ListStorage } from './listCache';
+
+export const listStorage: ListStorage = Storage;
