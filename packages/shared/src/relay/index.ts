@@ -1,2 +1,4 @@
-export const relayCalls = {};
-export const relayCollections = {};
+export * from './calls';
+export * from './documents';
+export * from './messages';
+export * from './presence';
