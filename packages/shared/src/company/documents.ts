@@ -23,6 +23,25 @@ export const policySchema = z.object({
 });
 export type Policy = z.output<typeof policySchema>;
 
+export const POLICY_LABELS: Record<keyof Policy, string> = {
+    pwMinLen: 'Minimum password length',
+    pwClasses: 'Required character classes',
+    pwExpiryDays: 'Password expiry (days)',
+    pwHistory: 'Password history count',
+    deviceMode: 'Device mode',
+    networkEnforce: 'Enforce registered networks only',
+    remoteAccess: 'Allow remote PC access',
+    secondFactor: 'Second factor',
+    blockScreenshots: 'Block screenshots',
+    idleMinutes: 'Idle time (minutes)',
+};
+export const DEVICE_MODE_LABELS: Record<Policy['deviceMode'], string> = { open: 'Open', approval: 'Approval required' };
+export const SECOND_FACTOR_LABELS: Record<Policy['secondFactor'], string> = {
+    optional: 'Optional',
+    admins: 'Required of admins',
+    all: 'Required of all',
+};
+
 const companySchema = policySchema.extend({
     id: idSchema,
     /** The company ID that people type at sign-in, in lower case. */
