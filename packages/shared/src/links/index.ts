@@ -1,2 +1,3 @@
-export const linkCalls = {};
-export const linkCollections = {};
+export * from './calls';
+export * from './documents';
+export * from './standing';
