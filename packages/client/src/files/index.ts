@@ -1,1 +1,3 @@
-export {};
+export * from './entries';
+export * from './folders';
+export * from './queries';

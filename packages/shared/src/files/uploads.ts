@@ -1,32 +1,39 @@
 import { z } from 'zod';
 
-import { idSchema, refusalDetailsSchema } from '../core';
-import { BYTES_PER_GB } from '../wording';
-
-export const MAX_FILE_BYTES = 5 * BYTES_PER_GB;
-export const MAX_BATCH_ITEMS = 200;
+import { byteCountSchema, idSchema, momentSchema } from '../core';
 
 export const clashChoiceSchema = z.enum(['keepBoth', 'replace']);
 export type ClashChoice = z.output<typeof clashChoiceSchema>;
 
-export const uploadIntentSchema = z.object({
+export const uploadedSchema = z.object({ fileId: idSchema, name: z.string() });
+export type Uploaded = z.output<typeof uploadedSchema>;
+
+const destinationSchema = z.object({
     folderId: idSchema,
+    /** Checked item by item, so that one bad name does not refuse its whole batch. */
     name: z.string(),
     onClash: clashChoiceSchema.default('keepBoth'),
     sourceModifiedMs: z.number().nullable().default(null),
 });
 
-export function batchOf<Item extends z.ZodType>(item: Item): z.ZodObject<{ items: z.ZodArray<Item> }> {
-    return z.object({
-        items: z.array(item).min(1).max(MAX_BATCH_ITEMS, `Send at most ${MAX_BATCH_ITEMS} items in one call`),
-    });
-}
+export const uploadRequestSchema = destinationSchema.extend({ uploadId: idSchema, sizeBytes: byteCountSchema });
 
-const refusedItemSchema = z.object({ refusal: refusalDetailsSchema });
+export const uploadIntentSchema = destinationSchema.extend({
+    deviceId: idSchema.nullable().default(null),
+    /** The file that it became, which is the answer to a repeated call. */
+    outcome: uploadedSchema.nullable().default(null),
+});
+export type UploadIntent = z.output<typeof uploadIntentSchema>;
 
-/** One result for each item, in order. A refused item does not hold up the rest of its batch. */
-export function resultsOf<Result extends z.ZodType>(
-    result: Result,
-): z.ZodObject<{ results: z.ZodArray<z.ZodUnion<readonly [Result, typeof refusedItemSchema]>> }> {
-    return z.object({ results: z.array(z.union([result, refusedItemSchema])) });
-}
+export const unfinishedUploadSchema = z.object({
+    uploadId: idSchema,
+    folderId: idSchema,
+    name: z.string(),
+    sizeBytes: byteCountSchema,
+    /** When it was last worked on, to within a day. */
+    touchedAt: momentSchema,
+    deviceId: idSchema.nullable(),
+    /** Null when the device has since been removed. */
+    deviceName: z.string().nullable(),
+});
+export type UnfinishedUpload = z.output<typeof unfinishedUploadSchema>;

@@ -12,5 +12,8 @@ export function newRootFolder(root: { id: string; kind: FolderKind; name: string
         createdByName: creator.name,
         updatedAt: now,
         deletedAt: null,
+        deletedByName: null,
+        pathHint: [],
+        levelsBelow: 0,
     };
 }
