@@ -1,2 +1,3 @@
-export const mfaCalls = {};
-export const mfaCollections = {};
+export * from './calls';
+export * from './documents';
+export * from './requirement';

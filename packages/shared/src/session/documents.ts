@@ -47,6 +47,8 @@ const sessionSchema = z.object({
     /** Rules cannot see addresses, so under network enforcement they ask for this lease instead. */
     leaseUntil: momentSchema,
     createdAt: momentSchema,
+    /** Set when the session ends, for Firestore's TTL policy. */
+    expireAt: momentSchema.optional(),
 });
 export type Session = z.output<typeof sessionSchema>;
 
@@ -58,7 +60,23 @@ const credentialSchema = z.object({
 });
 export type Credential = z.output<typeof credentialSchema>;
 
-export const sessionCollections = { devices: deviceSchema, sessions: sessionSchema, credentials: credentialSchema };
+/** The wrong guesses made lately by one device, by strangers at one account, or from one address. */
+const guessCountSchema = z.object({
+    id: idSchema,
+    /** Null for an address. */
+    userId: idSchema.nullable(),
+    wrongGuesses: z.int(),
+    blockedUntil: momentSchema.nullable(),
+    expireAt: momentSchema,
+});
+export type GuessCount = z.output<typeof guessCountSchema>;
+
+export const sessionCollections = {
+    devices: deviceSchema,
+    sessions: sessionSchema,
+    credentials: credentialSchema,
+    throttles: guessCountSchema,
+};
 
 /** What the sign-in function puts in a token. `role` is also there, but only the user document is believed. */
 export const sessionClaimsSchema = z.object({ sub: idSchema, companyId: idSchema, sessionId: idSchema });

@@ -1,11 +1,14 @@
 import { z } from 'zod';
 
-import type { Policy } from '../company';
+import { policySchema, type Policy } from '../company';
 
 const CHARACTER_CLASSES = [/\p{Ll}/u, /\p{Lu}/u, /\p{Nd}/u, /[^\p{Ll}\p{Lu}\p{Nd}]/u];
 
 /** Never trimmed: a space is as good a character as any. */
 export const passwordSchema = z.string().min(1, 'Enter a password').max(256, 'Use at most 256 characters');
+
+export const passwordPolicySchema = policySchema.pick({ pwMinLen: true, pwClasses: true, pwHistory: true });
+export type PasswordPolicy = z.output<typeof passwordPolicySchema>;
 
 export interface PasswordRule {
     text: string;
@@ -22,4 +25,9 @@ export function passwordRules(policy: Pick<Policy, 'pwMinLen' | 'pwClasses'>, pa
         });
     }
     return rules;
+}
+
+/** The rule that only the server can judge. The history count includes the current password. */
+export function historyRule({ pwHistory }: Pick<Policy, 'pwHistory'>): string {
+    return pwHistory > 1 ? `Different from the last ${pwHistory} passwords` : 'Different from the current password';
 }
