@@ -61,8 +61,8 @@ const linkDownloadSchema = keptSchema.extend({
     /** A hash that both clicks of a double click share. */
     pressHash: z.string(),
     at: momentSchema,
-    /** When bytes last moved. */
-    activeAt: momentSchema,
+    /** When bytes last moved, or null once the download is known to have ended. */
+    activeAt: momentSchema.nullable(),
     /** Every byte that has gone out or is about to, repeats included. */
     spentBytes: z.int(),
     /** The parts of the file that reached the recipient, in order and apart. */

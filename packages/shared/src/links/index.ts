@@ -1,3 +1,4 @@
 export * from './calls';
 export * from './documents';
+export * from './receipts';
 export * from './standing';
