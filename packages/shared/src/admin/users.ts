@@ -33,6 +33,19 @@ export const profileSchema = z.object({
 });
 export type Profile = z.output<typeof profileSchema>;
 
+/** A quota typed in GB, with a point or a comma before its decimals, as bytes. */
+export const quotaGbSchema = z
+    .string()
+    .trim()
+    // "1,000" could be one or a thousand, so a comma takes at most two decimals.
+    .regex(/^\d+(\.\d{1,9}|,\d{1,2})?$/, 'Enter a number of GB, such as 10 or 0.5')
+    .transform((text) => Math.round(Number(text.replace(',', '.')) * BYTES_PER_GB))
+    .pipe(profileSchema.shape.quotaBytes);
+
+export function quotaInGb(quotaBytes: number): string {
+    return (quotaBytes / BYTES_PER_GB).toLocaleString('en', { maximumFractionDigits: 9, useGrouping: false });
+}
+
 /** What is wrong with a profile's group or end date, given its role. */
 export function roleFault({
     role,

@@ -83,6 +83,11 @@ const userSchema = z.object({
     createdAt: momentSchema,
 });
 export type User = z.output<typeof userSchema>;
+export const USER_STATUS_LABELS: Record<User['status'], string> = {
+    active: 'Active',
+    locked: 'Locked',
+    deactivated: 'Deactivated',
+};
 
 const groupSchema = z.object({
     id: idSchema,

@@ -1,30 +1,30 @@
-import { folderAccessId } from '@stowgate/shared';
-
 import type { Handlers } from '../../../api/handlers';
-import { actorOf } from '../../audit/application/eventLog';
-import { newRootFolder } from '../../files/domain/newFolder';
-import { createUser } from '../application/createUser';
+import { liftBar } from '../application/accountStatus';
+import { createUsers } from '../application/createUsers';
+import { decideDevices } from '../application/decideDevices';
+import { lockUser } from '../application/lockUser';
+import { previewNetworkPolicy } from '../application/previewNetworkPolicy';
+import { removeGroup } from '../application/removeGroup';
+import { removeSite } from '../application/removeSite';
+import { saveGroup } from '../application/saveGroup';
+import { saveSharedFolder } from '../application/saveSharedFolder';
+import { saveSite } from '../application/saveSite';
+import { setPolicy } from '../application/setPolicy';
+import { updateUsers } from '../application/updateUsers';
 
 export const adminHandlers = {
-    createUser: (parts, caller, input) => createUser(parts, caller.company, actorOf(caller), input),
-    async saveGroup({ db }, { company }, { groupId, ...form }) {
-        await db.groups.doc(groupId).set({ ...form, id: groupId, companyId: company.id });
-    },
-    async saveSharedFolder({ db, clock }, { user }, { folderId, name, members }) {
-        const batch = db.firestore.batch();
-        for (const grant of (await db.folderAccess.where('folderId', '==', folderId).get()).docs)
-            batch.delete(grant.ref);
-        batch.set(db.folders.doc(folderId), newRootFolder({ id: folderId, kind: 'shared', name }, user, clock.now()));
-        for (const member of members) {
-            const id = folderAccessId(folderId, member.principalId);
-            batch.set(db.folderAccess.doc(id), {
-                ...member,
-                id,
-                companyId: user.companyId,
-                folderId,
-                folderName: name,
-            });
-        }
-        await batch.commit();
-    },
+    createUser: (parts, caller, newUser) => createUsers(parts, caller, [newUser]),
+    updateUser: (parts, caller, edit) => updateUsers(parts, caller, [edit]),
+    lockUser,
+    unlockUser: (parts, caller, user) => liftBar(parts, caller, user, 'locked'),
+    reactivateUser: (parts, caller, user) => liftBar(parts, caller, user, 'deactivated'),
+    decideDevices,
+    saveGroup,
+    removeGroup,
+    saveSharedFolder,
+    setPolicy,
+    saveSite,
+    removeSite,
+    previewNetworkPolicy,
+    ownAddress: (_parts, { ip }) => Promise.resolve({ address: ip }),
 } satisfies Partial<Handlers>;

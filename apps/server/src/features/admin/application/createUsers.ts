@@ -1,0 +1,33 @@
+import type { NewUser } from '@stowgate/shared';
+
+import type { Caller } from '../../../api/caller';
+import { readAll } from '../../../infrastructure/database';
+import type { ServerParts } from '../../../parts';
+import { ownedBy } from '../domain/ownership';
+import { createMissingAccounts } from '../infrastructure/firebaseAccounts';
+import { changeAsAdmin } from './change';
+import { readGroupsOf, requireFittingRoleAndGroup, requireFreeLoginIds } from './checkProfiles';
+import { prepareAccount, writeAccount } from './newAccount';
+
+/** Creates all of the users or none. Firebase looks up at most 100 accounts at once, so that is a batch's limit. */
+export async function createUsers(parts: ServerParts, caller: Caller, newUsers: NewUser[]): Promise<void> {
+    const accounts = await Promise.all(newUsers.map((newUser) => prepareAccount(parts, caller.company, newUser)));
+    const refs = accounts.map(({ user }) => parts.db.users.doc(user.id));
+
+    const users = await changeAsAdmin(parts, caller, async (change) => {
+        const stored = await readAll(change.transaction, refs);
+        const madeEarlier = stored.flatMap((user) => (user ? ownedBy(change.company, user) : []));
+        const fresh = accounts.filter((_account, index) => !stored[index]);
+        const freshUsers = fresh.map(({ user }) => user);
+        const [groups] = await Promise.all([
+            readGroupsOf(parts, change, freshUsers),
+            requireFreeLoginIds(parts, change, freshUsers),
+        ]);
+        for (const account of fresh) {
+            requireFittingRoleAndGroup(account.user, groups);
+            writeAccount(parts, change, account, groups);
+        }
+        return [...madeEarlier, ...freshUsers];
+    });
+    await createMissingAccounts(parts.auth, users);
+}

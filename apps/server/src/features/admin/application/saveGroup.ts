@@ -1,0 +1,29 @@
+import type { CallInput } from '@stowgate/shared';
+
+import type { Caller } from '../../../api/caller';
+import type { ServerParts } from '../../../parts';
+import { differences, groupFacts, target } from '../domain/auditFacts';
+import { ownedBy } from '../domain/ownership';
+import { requireFreeName } from '../domain/requireFreeName';
+import { changeAsAdmin } from './change';
+
+export function saveGroup(
+    parts: ServerParts,
+    caller: Caller,
+    { groupId, ...form }: CallInput<'saveGroup'>,
+): Promise<void> {
+    const { groups } = parts.db;
+    return changeAsAdmin(parts, caller, async ({ transaction, company, log }) => {
+        const stored = (await transaction.get(groups.doc(groupId))).data();
+        const group = { ...form, id: groupId, companyId: company.id };
+        const changed = differences(stored ? groupFacts(ownedBy(company, stored)) : {}, groupFacts(group));
+        if (!changed) return;
+        if (group.name !== stored?.name) {
+            const { docs } = await transaction.get(groups.where('companyId', '==', company.id));
+            const existing = docs.map((other) => other.data());
+            requireFreeName('group', group, existing);
+        }
+        transaction.set(groups.doc(groupId), group);
+        log({ area: 'groups', action: stored ? 'Edited group' : 'Created group', ...target(group), ...changed });
+    });
+}
