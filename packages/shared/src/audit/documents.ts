@@ -20,8 +20,12 @@ export const loginResultSchema = z.enum([
     'throttled',
     'password_expired',
     'bad_code',
+    'code_required',
 ]);
 export type LoginResult = z.output<typeof loginResultSchema>;
+
+/** Being asked for a code is the ordinary first half of a sign-in, and so no failure. */
+export const LOGIN_FAILURES: LoginResult[] = loginResultSchema.exclude(['success', 'code_required']).options;
 
 const loginEventSchema = eventSchema.extend({
     userId: idSchema.nullable(),
@@ -53,7 +57,17 @@ const transferEventSchema = eventSchema.extend({
 });
 export type TransferEvent = z.output<typeof transferEventSchema>;
 
-export const auditAreaSchema = z.enum(['users', 'locks', 'groups', 'grants', 'policy', 'devices', 'files', 'links']);
+export const auditAreaSchema = z.enum([
+    'users',
+    'locks',
+    'groups',
+    'grants',
+    'policy',
+    'devices',
+    'files',
+    'links',
+    'exports',
+]);
 export type AuditArea = z.output<typeof auditAreaSchema>;
 
 /** Labels and values as an auditor reads them, such as `{ Quota: '10 GB' }`. Never ids or secrets. */
@@ -75,7 +89,7 @@ const auditEventSchema = eventSchema.extend({
 });
 export type AuditEvent = z.output<typeof auditEventSchema>;
 
-export const auditCollections = {
+export const eventCollections = {
     loginEvents: loginEventSchema,
     transferEvents: transferEventSchema,
     auditEvents: auditEventSchema,

@@ -1,3 +1,5 @@
 import type { Handlers } from '../../../api/handlers';
+import { dashboard } from '../application/dashboard';
+import { exportHistory } from '../application/exportHistory';
 
-export const reportHandlers = {} satisfies Partial<Handlers>;
+export const reportHandlers = { dashboard, exportHistory } satisfies Partial<Handlers>;
