@@ -1,0 +1,36 @@
+import type { DownloadSink } from '@stowgate/client';
+import { CHUNK_BYTES, formatSize, Refusal } from '@stowgate/shared';
+import { File, FileMode, Paths, type Directory } from 'expo-file-system';
+
+import { removeIfPresent } from './privateFolders';
+
+/** Fills a hidden file in `folder`, which takes `name` only once it is whole. A later sink goes on from it. */
+export function createFileSink(folder: Directory, name: string): DownloadSink {
+    let partialName = '.part';
+    const partial = (): File => new File(folder, partialName);
+    return {
+        async open({ sizeBytes, storageRef }) {
+            partialName = `.${storageRef}.part`;
+            const file = partial();
+            if (!file.exists) file.create({ intermediates: true });
+            // The app may have been stopped in the middle of a chunk.
+            const heldBytes = file.size - (file.size % CHUNK_BYTES);
+            const freeBytes = Paths.availableDiskSpace;
+            if (freeBytes >= sizeBytes - heldBytes) return heldBytes;
+            throw new Refusal('local_failure', `Not enough space on this device: ${formatSize(freeBytes)} free`);
+        },
+        async write(bytes, offset) {
+            const handle = partial().open(FileMode.ReadWrite);
+            try {
+                handle.offset = offset;
+                handle.writeBytes(bytes);
+            } finally {
+                handle.close();
+            }
+        },
+        finish: () => partial().move(new File(folder, name), { overwrite: true }),
+        async abandon(resumable) {
+            if (!resumable) removeIfPresent(partial());
+        },
+    };
+}
