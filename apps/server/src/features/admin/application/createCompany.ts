@@ -32,7 +32,7 @@ export const STARTING_POLICY: Policy = {
     idleMinutes: 0,
 };
 
-const newCompanySchema = z.object({
+export const newCompanySchema = z.object({
     code: z
         .string()
         .trim()

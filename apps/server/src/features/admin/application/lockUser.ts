@@ -2,7 +2,8 @@ import { Refusal, type CallInput } from '@stowgate/shared';
 
 import type { Caller } from '../../../api/caller';
 import type { ServerParts } from '../../../parts';
-import { barAccount, requireStatus, shutFirebaseAccount } from './accountStatus';
+import { disableAccount } from '../infrastructure/firebaseAccounts';
+import { barAccount, requireStatus } from './accountStatus';
 import { changeAsAdmin, readUser } from './change';
 
 export async function lockUser(parts: ServerParts, caller: Caller, { userId }: CallInput<'lockUser'>): Promise<void> {
@@ -13,5 +14,6 @@ export async function lockUser(parts: ServerParts, caller: Caller, { userId }: C
         await barAccount(parts, change, user, 'locked');
         return user;
     });
-    await shutFirebaseAccount(parts, locked);
+    // The stored status is what stops requests, so it does not wait for Firebase.
+    await disableAccount(parts.auth, locked);
 }

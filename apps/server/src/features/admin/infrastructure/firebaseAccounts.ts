@@ -1,14 +1,16 @@
 import type { User } from '@stowgate/shared';
 import { FirebaseAuthError, type Auth } from 'firebase-admin/auth';
 
+import { internalEmailOf } from '../../user/application/authAccount';
+
 /** An account has no password and no claims, so the sign-in function is the only way into it. */
 export async function createMissingAccounts(auth: Auth, users: User[]): Promise<void> {
     const found = await auth.getUsers(users.map(({ authUid }) => ({ uid: authUid })));
     const missing = users.filter(({ authUid }) => !found.users.some(({ uid }) => uid === authUid));
     const { errors } = await auth.importUsers(
-        missing.map(({ authUid, status }) => ({
+        missing.map(({ id, authUid, status }) => ({
             uid: authUid,
-            email: `${authUid}@stowgate.invalid`,
+            email: internalEmailOf(id),
             disabled: status !== 'active',
         })),
     );
