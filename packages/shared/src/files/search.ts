@@ -1,7 +1,10 @@
 import { byteLength, withoutAccents, withoutCase } from './text';
 
-/** Beginnings of words are indexed up to about this length. The rest of a longer term is matched after reading. */
-const KEY_BYTES = 12;
+/**
+ * The beginnings of a word that reach these lengths are indexed, and the rest of a term is matched after reading.
+ * Every key is an index entry, and those count towards the size of a commit.
+ */
+const KEY_BYTES = [1, 2, 3, 4, 6, 9];
 
 /** In these scripts, which put no spaces between words, any character may start one. */
 const UNSPACED =
@@ -9,6 +12,8 @@ const UNSPACED =
 const CHANGE_OF_KIND = /\p{Ll}\p{Lu}|\p{N}\P{N}|\P{N}\p{N}/u;
 /** The `R` of `HRReport`, with its neighbours. */
 const WORD_AFTER_CAPITALS = /^\p{Lu}\p{Lu}\p{Ll}/u;
+/** A run with five or more numbers in it is a hash or the like, and has no words inside. */
+const CODE = /^(\P{N}*\p{N}+(?!\p{N})){5}/u;
 const LEADING_ZEROS = /^0+(?=\d)/;
 
 function runsOf(text: string): string[] {
@@ -24,6 +29,7 @@ function startsWord(before: string | undefined, character: string, after = ''): 
 /** The name from each start of a word up to the next space or punctuation: `q3Plan` gives `q3plan`, `3plan`, `plan`. */
 function wordsOf(name: string): string[] {
     return runsOf(name).flatMap((run) => {
+        if (CODE.test(run) && !UNSPACED.test(run)) return withoutCase(run);
         const characters = [...run];
         return characters.flatMap((character, index) => {
             if (!startsWord(characters[index - 1], character, characters[index + 1])) return [];
@@ -34,21 +40,23 @@ function wordsOf(name: string): string[] {
 }
 
 function beginningsOf(word: string): string[] {
-    const beginnings: string[] = [];
-    let bytes = 0;
-    for (const character of word) {
-        beginnings.push((beginnings.at(-1) ?? '') + character);
-        bytes += character < '\x80' ? 1 : byteLength(character);
-        if (bytes >= KEY_BYTES) break;
-    }
-    return beginnings;
+    const characters = [...word];
+    let [beginning, bytes] = ['', 0];
+    return KEY_BYTES.flatMap((keyBytes) => {
+        while (bytes < keyBytes) {
+            const next = characters.shift();
+            if (next === undefined) return [];
+            [beginning, bytes] = [beginning + next, bytes + byteLength(next)];
+        }
+        return beginning;
+    });
 }
 
 function termsOf(query: string): string[] {
     return runsOf(query).map(withoutCase);
 }
 
-/** Firestore has no text search, so a name is stored with every beginning of each of its words. */
+/** Firestore has no text search, so a name is stored with the beginnings of each of its words. */
 export function searchKeysOf(name: string): string[] {
     return [...new Set(wordsOf(name).flatMap(beginningsOf))];
 }

@@ -1,0 +1,130 @@
+import { inGroupsOf, MAX_BATCH_ITEMS, type Folder, type TrashJob } from '@stowgate/shared';
+import { FieldPath, type Query } from 'firebase-admin/firestore';
+import pLimit from 'p-limit';
+
+import type { Database } from '../../../infrastructure/database';
+import { workUntil, type Deadline } from '../domain/deadline';
+import { isFile, type Entry } from '../domain/entry';
+import { commitChange, type Change } from '../infrastructure/change';
+import { MAX_IN_VALUES } from '../infrastructure/reading';
+import { releaseName } from './nameClaims';
+import { purgeFiles } from './purgeFiles';
+import { entriesIn } from './standing';
+import { charge } from './usage';
+
+/** Releasing only reads its entries, while purging makes several writes for each. */
+const ENTRIES_A_COMMIT = { release: 1000, purge: MAX_BATCH_ITEMS };
+const QUERIES_A_COMMIT = 10;
+const JOBS_AT_ONCE = 8;
+
+type Visit = TrashJob['pending'][number];
+
+export function newTrashJob({ id, companyId, rootId }: Folder): TrashJob {
+    return { id, companyId, rootId, stage: 'release', doomed: false, pending: visitsTo([id]), releasedBytes: {} };
+}
+
+/** Works on the unfinished jobs of one root, or of all. Gives whether none is left. */
+export function settleJobs(db: Database, deadline: Deadline, rootId?: string): Promise<boolean> {
+    const unfinished = db.trashJobs.where('stage', 'in', ['release', 'purge']).limit(MAX_BATCH_ITEMS);
+    return workUntil(deadline, async () => {
+        const { docs } = await (rootId ? unfinished.where('rootId', '==', rootId) : unfinished).select().get();
+        const finished = await pLimit(JOBS_AT_ONCE).map(docs, ({ id }, index) =>
+            index > 0 && deadline.hasPassed()
+                ? false
+                : workUntil(deadline, () => commitChange(db, (change) => advance(change, id))),
+        );
+        return docs.length < MAX_BATCH_ITEMS && finished.every(Boolean);
+    });
+}
+
+/** Gives the roots in which work is left. */
+export async function settleRoots(db: Database, deadline: Deadline, rootIds: Set<string>): Promise<string[]> {
+    const unsettled: string[] = [];
+    for (const rootId of rootIds) {
+        if (deadline.hasPassed() || !(await settleJobs(db, deadline, rootId))) unsettled.push(rootId);
+    }
+    return unsettled;
+}
+
+/** One commit's worth of a job. The space and the position move together, so an interruption loses nothing. */
+async function advance(change: Change, jobId: string): Promise<boolean> {
+    const ref = change.db.trashJobs.doc(jobId);
+    const job = await change.get(ref);
+    if (!job || job.stage === 'settled') return true;
+    const { entries, pending } = await walk(change, job.pending, ENTRIES_A_COMMIT[job.stage]);
+    const walkedAll = pending.length === 0;
+
+    if (job.stage === 'purge') {
+        await purge(change, entries);
+        if (walkedAll) change.delete(ref);
+        else change.update(ref, { pending });
+        return walkedAll;
+    }
+    change.update(ref, { pending, releasedBytes: release(change, entries, job.releasedBytes) });
+    if (walkedAll) change.update(ref, job.doomed ? purgeStage(job) : { stage: 'settled' });
+    return walkedAll && !job.doomed;
+}
+
+/** Deletes the folder itself for good, and leaves its tree to its job. */
+export async function doomFolder(change: Change, folder: Folder): Promise<void> {
+    const ref = change.db.trashJobs.doc(folder.id);
+    const job = await change.get(ref);
+    change.delete(change.db.folders.doc(folder.id));
+    if (job) change.update(ref, { doomed: true, ...(job.stage === 'settled' && purgeStage(job)) });
+}
+
+function purgeStage({ id }: TrashJob): Partial<TrashJob> {
+    return { stage: 'purge', pending: visitsTo([id]) };
+}
+
+function visitsTo(folderIds: string[]): Visit[] {
+    return inGroupsOf(MAX_IN_VALUES, folderIds).flatMap((parentIds): Visit[] => [
+        { list: 'folders', parentIds, afterId: null },
+        { list: 'files', parentIds, afterId: null },
+    ]);
+}
+
+/**
+ * Goes depth first, and takes folders a small page at a time, so that what is pending fits in a document for a tree
+ * of any size. What was deleted earlier is an item of its own in Trash, and is passed by.
+ */
+async function walk(change: Change, from: Visit[], most: number): Promise<{ entries: Entry[]; pending: Visit[] }> {
+    const pending = [...from];
+    const entries: Entry[] = [];
+    for (let queries = 0; queries < QUERIES_A_COMMIT && entries.length < most; queries += 1) {
+        const visit = pending.pop();
+        if (!visit) break;
+        const pageSize = visit.list === 'files' ? most - entries.length : MAX_BATCH_ITEMS;
+        const page = await change.query(childrenOf(change.db, visit).limit(pageSize));
+        const last = page[pageSize - 1];
+        if (last) pending.push({ ...visit, afterId: last.id });
+        if (visit.list === 'folders') pending.push(...visitsTo(page.map(({ id }) => id)));
+        entries.push(...page);
+    }
+    return { entries, pending };
+}
+
+function childrenOf(db: Database, { list, parentIds, afterId }: Visit): Query<Entry, Entry> {
+    const children = entriesIn(db, list)
+        .where(list === 'files' ? 'folderId' : 'parentId', 'in', parentIds)
+        .where('deletedAt', '==', null)
+        .orderBy(FieldPath.documentId());
+    return afterId ? children.startAfter(afterId) : children;
+}
+
+function release(change: Change, entries: Entry[], soFar: TrashJob['releasedBytes']): TrashJob['releasedBytes'] {
+    const releasedBytes = { ...soFar };
+    for (const { uploadedBy, sizeBytes } of entries.filter(isFile)) {
+        charge(change, uploadedBy, -sizeBytes);
+        releasedBytes[uploadedBy] = (releasedBytes[uploadedBy] ?? 0) + sizeBytes;
+    }
+    return releasedBytes;
+}
+
+async function purge(change: Change, entries: Entry[]): Promise<void> {
+    for (const entry of entries) {
+        releaseName(change, entry);
+        if (!isFile(entry)) change.delete(change.db.folders.doc(entry.id));
+    }
+    await purgeFiles(change, entries.filter(isFile));
+}

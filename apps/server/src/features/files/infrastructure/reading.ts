@@ -1,0 +1,78 @@
+import { inGroupsOf } from '@stowgate/shared';
+import DataLoader from 'dataloader';
+import type {
+    CollectionReference,
+    DocumentReference,
+    DocumentSnapshot,
+    Query,
+    Timestamp,
+} from 'firebase-admin/firestore';
+
+import type { Database, Ref } from '../../../infrastructure/database';
+
+/** The most values that Firestore's `in` takes. */
+export const MAX_IN_VALUES = 30;
+
+/** The documents of one call. Each is fetched once, and those that are asked for together share a round trip. */
+export class Reading {
+    protected readonly documents = new Map<string, object | undefined>();
+    protected readonly updateTimes = new Map<string, Timestamp>();
+    private readonly loader = new DataLoader(
+        async (refs: readonly DocumentReference[]) => this.remember(await this.db.firestore.getAll(...refs)),
+        { cacheKeyFn: ({ path }) => path },
+    );
+
+    constructor(readonly db: Database) {}
+
+    async load(refs: DocumentReference[]): Promise<void> {
+        await Promise.all(refs.filter((ref) => !this.knows(ref)).map((ref) => this.loader.load(ref)));
+    }
+
+    async get<Stored extends object>(ref: Ref<Stored>): Promise<Stored | undefined> {
+        await this.load([ref]);
+        return this.peek(ref);
+    }
+
+    async query<Stored extends object>(query: Query<Stored, Stored>): Promise<Stored[]> {
+        const { docs } = await query.get();
+        this.remember(docs);
+        return docs.flatMap(({ ref }) => this.peek(ref) ?? []);
+    }
+
+    async queryAnyOf<Stored extends object>(
+        query: Query<Stored, Stored>,
+        field: string,
+        values: string[],
+    ): Promise<Stored[]> {
+        const found = inGroupsOf(MAX_IN_VALUES, [...new Set(values)]).map((group) =>
+            this.query(query.where(field, 'in', group)),
+        );
+        return (await Promise.all(found)).flat();
+    }
+
+    knows(ref: DocumentReference): boolean {
+        return this.documents.has(ref.path);
+    }
+
+    /** Undefined means that there is no such document, never that nobody looked. */
+    peek<Stored extends object>(ref: Ref<Stored>): Stored | undefined {
+        if (!this.knows(ref)) throw new Error(`${ref.path} has not been loaded`);
+        return this.documents.get(ref.path) as Stored | undefined;
+    }
+
+    /** All that has been loaded from one collection. */
+    peekAll<Stored extends object>({ path }: CollectionReference<Stored, Stored>): Stored[] {
+        return [...this.documents].flatMap(([key, stored]) =>
+            stored && key.startsWith(`${path}/`) ? [stored as Stored] : [],
+        );
+    }
+
+    private remember(snapshots: DocumentSnapshot[]): DocumentSnapshot[] {
+        for (const snapshot of snapshots) {
+            if (this.knows(snapshot.ref)) continue;
+            this.documents.set(snapshot.ref.path, snapshot.data());
+            if (snapshot.updateTime) this.updateTimes.set(snapshot.ref.path, snapshot.updateTime);
+        }
+        return snapshots;
+    }
+}
