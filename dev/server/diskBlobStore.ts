@@ -1,20 +1,70 @@
-import { mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { randomUUID } from 'node:crypto';
+import { link, mkdir, open, readdir, rm, unlink, type FileHandle } from 'node:fs/promises';
 import path from 'node:path';
 
+import { createShelvedBlobStore, storeFull } from '@stowgate/server/infrastructure/blobStores/shelvedBlobStore';
 import type { BlobStore } from '@stowgate/shared';
 
+/** Each chunk is the file `<dir>/<blob id>/<index>`. */
 export function createDiskBlobStore(dir: string): BlobStore {
-    const storedChunks = async (id: string): Promise<number[]> =>
-        (await readdir(path.join(dir, id))).map(Number).sort((a, b) => a - b);
-    return {
-        storedChunks,
-        begin: (id) => mkdir(path.join(dir, id), { recursive: true }).then(() => id),
-        putChunk: (id, index, bytes) => writeFile(path.join(dir, id, `${index}`), bytes, { flush: true }),
-        complete: (id) => Promise.resolve(id),
-        async get(id, { start, end }) {
-            const chunks = (await storedChunks(id)).map((index) => readFile(path.join(dir, id, `${index}`)));
-            return Buffer.concat(await Promise.all(chunks)).subarray(start, end);
+    return createShelvedBlobStore({
+        async create(blobId, index, bytes) {
+            const folder = path.join(dir, blobId);
+            const draft = path.join(folder, `${randomUUID()}.draft`);
+            try {
+                await mkdir(folder, { recursive: true });
+                await withFile(draft, 'wx', (file) => writeDurably(file, bytes));
+                // A link is the atomic rename that cannot replace what is already there.
+                const linking = link(draft, path.join(folder, `${index}`));
+                const isNew = await linking.then(() => true, on('EEXIST', false));
+                await Promise.all([syncFolder(folder), syncFolder(dir)]);
+                return isNew;
+            } catch (error) {
+                throw hasCode(error, 'ENOSPC') || hasCode(error, 'EDQUOT') ? storeFull() : error;
+            } finally {
+                await unlink(draft).catch(on('ENOENT', undefined));
+            }
         },
-        remove: (id) => rm(path.join(dir, id), { recursive: true, force: true }),
+
+        list: (blobId) => readdir(path.join(dir, blobId)).catch(on('ENOENT', [])),
+
+        read: (blobId, index, offset, into) =>
+            withFile(path.join(dir, blobId, `${index}`), 'r', (file) => file.read(into, 0, into.length, offset)).then(
+                ({ bytesRead }) => bytesRead,
+                on('ENOENT', 0),
+            ),
+
+        clear: (blobId) => rm(path.join(dir, blobId), { recursive: true, force: true, maxRetries: 3 }),
+    });
+}
+
+async function writeDurably(file: FileHandle, bytes: Uint8Array): Promise<void> {
+    // `writeFile` would come back to the main thread after every 512 KiB.
+    for (let written = 0; written < bytes.length;) written += (await file.write(bytes, written)).bytesWritten;
+    await file.sync();
+}
+
+async function syncFolder(folder: string): Promise<void> {
+    // Windows cannot sync a folder.
+    if (process.platform !== 'win32') await withFile(folder, 'r', (handle) => handle.sync());
+}
+
+async function withFile<Result>(
+    name: string,
+    flags: string,
+    work: (file: FileHandle) => Promise<Result>,
+): Promise<Result> {
+    const file = await open(name, flags);
+    return work(file).finally(() => file.close());
+}
+
+function hasCode(error: unknown, code: string): boolean {
+    return error instanceof Error && 'code' in error && error.code === code;
+}
+
+function on<Result>(code: string, result: Result): (error: unknown) => Result {
+    return (error) => {
+        if (!hasCode(error, code)) throw error;
+        return result;
     };
 }

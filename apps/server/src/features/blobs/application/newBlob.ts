@@ -3,6 +3,7 @@ import { randomBytes } from 'node:crypto';
 import type { BlobRecord } from '@stowgate/shared';
 
 import type { ServerParts } from '../../../parts';
+import { blobKeyContext } from './blobStoreOf';
 
 const BLOB_KEY_BYTES = 32;
 
@@ -10,6 +11,6 @@ type BlobDraft = Pick<BlobRecord, 'id' | 'companyId' | 'ownerUserId' | 'purpose'
 
 /** The record to commit before any of the blob's bytes are accepted. */
 export function newBlob({ keys, clock }: ServerParts, draft: BlobDraft): BlobRecord {
-    const key = keys.seal(randomBytes(BLOB_KEY_BYTES), `blobs/${draft.id}`);
+    const key = keys.seal(randomBytes(BLOB_KEY_BYTES), blobKeyContext(draft.id));
     return { ...draft, key, state: 'open', checksum: null, keepUntil: null, touchedAt: clock.now() };
 }

@@ -1,0 +1,1 @@
+export { openFrames as open, sealChunk as seal } from './sealedChunk';
