@@ -1,7 +1,7 @@
 import { defineConfig } from 'vitest/config';
 
 const project = (name: string, include: string[]) => ({
-    test: { name, include, testTimeout: 120_000, hookTimeout: 120_000 },
+    test: { name, include, setupFiles: 'test/support/quiet.ts', testTimeout: 120_000, hookTimeout: 120_000 },
 });
 
 export default defineConfig({

@@ -1,3 +1,5 @@
+import '../support/quiet';
+
 import path from 'node:path';
 
 import { defineConfig } from '@playwright/test';

@@ -16,6 +16,8 @@ export interface SessionControl extends Observable<SessionState> {
     /** Forgets the session on this device. */
     end(reason: Refusal | null): Promise<void>;
     claims(): Promise<SessionClaims>;
+    /** Counts the requests refused for lack of a right. */
+    denials: Observable<number>;
     /**
      * Runs a signed-in request. If the server turns the token away it is refreshed and the request is repeated once,
      * and a refusal that says that the session is over ends it here too.
@@ -29,6 +31,8 @@ export function createSession(auth: Auth, connectivity: Connectivity): SessionCo
     const state = createObservable<SessionState>(
         auth.currentUser ? { phase: 'signedIn', userId: auth.currentUser.uid } : { phase: 'signedOut', reason: null },
     );
+
+    const denials = createObservable(0);
 
     async function end(reason: Refusal | null): Promise<void> {
         if (state.get().phase === 'signedOut') return;
@@ -59,6 +63,7 @@ export function createSession(auth: Auth, connectivity: Connectivity): SessionCo
                 return request(await idToken(true));
             });
         } catch (error) {
+            if (isRefusal(error, 'forbidden')) denials.set(denials.get() + 1);
             // A late refusal of the last person's request must not end the next person's session.
             if (isRefusal(error) && endsSession(error) && state.get() === startedIn) await end(error);
             throw error;
@@ -70,6 +75,7 @@ export function createSession(auth: Auth, connectivity: Connectivity): SessionCo
         subscribe: state.subscribe,
         end,
         authorized,
+        denials,
         async begin(customToken) {
             const { user } = await signInWithCustomToken(auth, customToken).catch(refuseAuthError);
             state.set({ phase: 'signedIn', userId: user.uid });

@@ -1,3 +1,5 @@
+import '../../support/quiet';
+
 export * as firebaseApp from 'firebase/app';
 export * as firebaseAuth from 'firebase/auth';
 export * as firebaseFirestore from 'firebase/firestore';

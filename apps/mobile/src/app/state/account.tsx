@@ -1,5 +1,5 @@
 import type { Company, FolderAccess, Group, User } from '@stowgate/shared';
-import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, type PropsWithChildren, type ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
 import { Splash } from '../../components/Splash';
@@ -14,6 +14,10 @@ export interface Account {
     group: Group | null;
     /** The shared folders granted to the user or their group. */
     grants: FolderAccess[];
+    /** False until the grants have come. */
+    rightsKnown: boolean;
+    /** Reads all of this again. Every 403 from the server does so by itself. */
+    refreshRights: () => void;
 }
 
 const [AccountContext, useAccount] = requiredContext<Account>('Account');
@@ -30,23 +34,25 @@ export function AccountProvider({ userId, children }: PropsWithChildren<{ userId
         user.document ? { collection: 'folderAccess', where: [['principalId', 'in', principalIds]] } : null,
     );
 
-    const account = useMemo(
-        () =>
-            user.document && company.document
-                ? {
-                      user: user.document,
-                      company: company.document,
-                      group: group.document ?? null,
-                      grants: grants.rows ?? [],
-                  }
-                : null,
-        [user.document, company.document, group.document, grants.rows],
-    );
+    const { retry: retryUser } = user;
+    const { retry: retryCompany } = company;
+    const { retry: retryGroup } = group;
+    const { retry: retryGrants } = grants;
+    const refreshRights = useCallback(() => {
+        for (const retry of [retryUser, retryCompany, retryGroup, retryGrants]) retry();
+    }, [retryUser, retryCompany, retryGroup, retryGrants]);
+    useEffect(() => client.session.denials.subscribe(refreshRights), [client, refreshRights]);
+
+    const account = useMemo(() => {
+        if (!user.document || !company.document) return null;
+        const rights = { group: group.document ?? null, grants: grants.rows ?? [], refreshRights };
+        const rightsKnown = grants.rows !== null || grants.error !== null;
+        return { ...rights, rightsKnown, user: user.document, company: company.document };
+    }, [user.document, company.document, group.document, grants.rows, grants.error, refreshRights]);
     if (account) return <AccountContext value={account}>{children}</AccountContext>;
 
-    const retry = (): void => [user, company, group, grants].forEach((source) => source.retry());
     return (
-        <Splash problem={(user.error ?? company.error)?.message} onRetry={retry}>
+        <Splash problem={(user.error ?? company.error)?.message} onRetry={refreshRights}>
             <Button label="Sign out" kind="secondary" onPress={() => void client.signOut()} />
         </Splash>
     );

@@ -23,8 +23,8 @@ export function useLiveQuery<Name extends CollectionName>(spec: QuerySpec<Name> 
     return useLiveRows(
         spec && {
             collection: spec.collection,
-            key: JSON.stringify({ ...spec, limit: undefined }),
-            extent: spec.limit,
+            key: JSON.stringify([spec.collection, spec.where]),
+            extent: JSON.stringify([spec.orderBy, spec.limit]),
             watch: (client, watcher) => client.watchQuery(spec, watcher),
         },
     );

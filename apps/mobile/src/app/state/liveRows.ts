@@ -16,7 +16,7 @@ interface RowSource<Name extends CollectionName> {
     /** Names the list, in the cache too. Rows are dropped when it changes. */
     key: string;
     /** Listens again when this changes, and keeps showing the rows meanwhile. */
-    extent?: number;
+    extent?: string;
     watch: (client: Client, watcher: Watcher<DocumentOf<Name>[]>) => Unsubscribe;
 }
 
