@@ -57,6 +57,8 @@ const credentialSchema = z.object({
     id: idSchema,
     /** Argon2id hashes, the current password first. */
     hashes: z.array(z.string()),
+    /** Changed by every sign-in, so that a password change which raced with one starts again and ends it too. */
+    lastSessionId: idSchema.optional(),
 });
 export type Credential = z.output<typeof credentialSchema>;
 

@@ -1,17 +1,17 @@
-import { LEASE_MS } from '@stowgate/shared';
-
 import type { Handlers } from '../../../api/handlers';
+import { changePassword } from '../application/changePassword';
+import { renewLease } from '../application/renewLease';
+import { signedInDevices } from '../application/signedInDevices';
 import { signIn } from '../application/signIn';
+import { signOut, signOutDevice, signOutEverywhere } from '../application/signOut';
 
 export const sessionHandlers = {
     signIn,
-    async signOut({ db }, { session }) {
-        await db.sessions.doc(session.id).update({ endedBy: 'signed_out' });
-    },
-    async renewLease({ db }, { session, company }) {
-        // Rules compare the lease with Firestore's own time, so it does not follow the clock that was handed in.
-        const leaseUntil = new Date(Date.now() + LEASE_MS);
-        if (company.networkEnforce) await db.sessions.doc(session.id).update({ leaseUntil });
-        return { enforced: company.networkEnforce };
-    },
+    changeExpiredPassword: signIn,
+    changePassword,
+    signOut,
+    signedInDevices,
+    signOutDevice,
+    signOutEverywhere,
+    renewLease,
 } satisfies Partial<Handlers>;
