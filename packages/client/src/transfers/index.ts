@@ -1,1 +1,3 @@
+export { createTransferEngine } from './engine';
+export { createHttpBlobStore } from './httpBlobStore';
 export type * from './types';

@@ -2,7 +2,7 @@ import type { ClashChoice, Uploaded } from '@stowgate/shared';
 
 /** A local file to send. */
 export interface UploadSource {
-    /** Asked before and after sending, to notice a file that changed meanwhile. */
+    /** Asked before, while and after sending, to notice a file that changed meanwhile. */
     stat(): Promise<{ sizeBytes: number; modifiedMs: number | null }>;
     read(offset: number, length: number): Promise<Uint8Array>;
 }
@@ -14,7 +14,7 @@ export interface DownloadSink {
     write(bytes: Uint8Array, offset: number): Promise<void>;
     /** Makes the file appear. */
     finish(): Promise<void>;
-    /** Called instead of `finish`. With `resumable` false, nothing may be left behind. */
+    /** Called instead of `finish`, even before `open`. With `resumable` false, nothing may be left behind. */
     abandon(resumable: boolean): Promise<void>;
 }
 
@@ -30,12 +30,12 @@ export interface UploadTarget {
     folderId: string;
     name: string;
     onClash: ClashChoice;
+    /** The file changed, so its upload starts again under a new id, which replaces the one that the caller kept. */
+    onRestart?: (uploadId: string) => void;
 }
 
 export interface UploadJob extends UploadTarget {
     source: UploadSource;
-    /** The file changed, so its upload starts again under a new id, which replaces the one that the caller kept. */
-    onRestart?: (uploadId: string) => void;
 }
 
 export interface DownloadOrigin {
@@ -73,4 +73,6 @@ export interface TransferPlatform {
     randomId(): string;
     /** Carries a chunk request, where the global `fetch` will not do. */
     fetch?: typeof fetch;
+    /** The longest wait before each further try after a passing fault. About 15 s in all, unless given. */
+    retryDelaysMs?: number[];
 }

@@ -23,6 +23,10 @@ export function rangeLength({ start, end }: ByteRange): number {
     return end - start;
 }
 
+export function totalRangeLength(ranges: ByteRange[]): number {
+    return ranges.reduce((sum, range) => sum + rangeLength(range), 0);
+}
+
 export function chunkSpans({ start, end }: ByteRange, chunkBytes = CHUNK_BYTES): ChunkSpan[] {
     const spans: ChunkSpan[] = [];
     for (let index = Math.floor(start / chunkBytes); start < end && index * chunkBytes < end; index += 1) {
@@ -32,11 +36,20 @@ export function chunkSpans({ start, end }: ByteRange, chunkBytes = CHUNK_BYTES):
     return spans;
 }
 
+/** A span's place in the whole file. */
+export function spanRange({ index, start, end }: ChunkSpan): ByteRange {
+    return { start: index * CHUNK_BYTES + start, end: index * CHUNK_BYTES + end };
+}
+
+export function totalLength(pieces: Uint8Array[]): number {
+    return pieces.reduce((sum, piece) => sum + piece.length, 0);
+}
+
 /** A single piece is given back as it is, not copied. */
 export function joinBytes(pieces: Uint8Array[]): Uint8Array {
     const [first] = pieces;
     if (first && pieces.length === 1) return first;
-    const joined = new Uint8Array(pieces.reduce((sum, piece) => sum + piece.length, 0));
+    const joined = new Uint8Array(totalLength(pieces));
     let offset = 0;
     for (const piece of pieces) {
         joined.set(piece, offset);

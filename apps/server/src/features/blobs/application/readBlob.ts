@@ -1,4 +1,4 @@
-import { CHUNK_BYTES, chunkSpans, type BlobRecord, type ByteRange, type Chunk } from '@stowgate/shared';
+import { chunkSpans, spanRange, type BlobRecord, type ByteRange, type Chunk } from '@stowgate/shared';
 
 import type { ServerParts } from '../../../parts';
 import { readRange } from './readRange';
@@ -6,9 +6,8 @@ import { readRange } from './readRange';
 /** A range of any length, in pieces of at most a chunk. The next piece is read while the last is being sent. */
 export async function* readBlob(parts: ServerParts, blob: BlobRecord, range: ByteRange): AsyncIterable<Uint8Array> {
     let current: Promise<Chunk> | undefined;
-    for (const { index, start, end } of chunkSpans(range)) {
-        const offset = index * CHUNK_BYTES;
-        const next = readRange(parts, blob, { start: offset + start, end: offset + end });
+    for (const span of chunkSpans(range)) {
+        const next = readRange(parts, blob, spanRange(span));
         // Its failure is thrown in its turn, unless the reader has left by then.
         next.catch(() => undefined);
         if (current) yield (await current).bytes;

@@ -1,3 +1,4 @@
 import type { Handlers } from '../../../api/handlers';
+import { requestDownload } from '../application/requestDownload';
 
-export const transferHandlers = {} satisfies Partial<Handlers>;
+export const transferHandlers = { requestDownload } satisfies Partial<Handlers>;

@@ -1,0 +1,35 @@
+import { MAX_BATCH_ITEMS, Refusal, type ChunkHead, type ParcelPart, type RefusedItem } from '@stowgate/shared';
+
+import type { Caller } from '../../../api/caller';
+import { readAll } from '../../../infrastructure/database';
+import type { ServerParts } from '../../../parts';
+import { blobStoreOf } from '../../blobs/application/blobStoreOf';
+import { touchBlobs } from '../../blobs/application/touchBlobs';
+import { eachItem } from './eachItem';
+import { ownBlob } from './uploadAccess';
+
+export async function storeChunks(
+    parts: ServerParts,
+    caller: Caller,
+    chunks: ParcelPart<ChunkHead>[],
+): Promise<(object | RefusedItem)[]> {
+    if (chunks.length > MAX_BATCH_ITEMS) {
+        throw new Refusal('over_limit', `Send at most ${MAX_BATCH_ITEMS} files in one request`);
+    }
+    const { db } = parts;
+    const records = await readAll(
+        db.firestore,
+        chunks.map(({ head }) => db.blobs.doc(head.uploadId)),
+    );
+    await touchBlobs(
+        parts,
+        records.flatMap((blob) => (blob?.ownerUserId === caller.user.id ? blob : [])),
+    );
+    return eachItem(chunks, async ({ head, bytes }, position) => {
+        const blob = ownBlob(caller, records[position]);
+        if (blob.state !== 'open') throw new Refusal('conflict', 'This upload is already complete');
+        const store = blobStoreOf(parts, blob);
+        await store.putChunk(await store.begin(blob.id, blob.sizeBytes), head.index, bytes, head.digest);
+        return {};
+    });
+}

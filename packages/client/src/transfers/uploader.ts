@@ -1,0 +1,52 @@
+import { isRefusal, Refusal, requireFileSize, type CallRequest, type Uploaded } from '@stowgate/shared';
+
+import { batchedCall, type Line, type Run } from './line';
+import type { Content, Sender } from './sender';
+import type { UploadTarget } from './types';
+
+const MAX_STARTS = 3;
+
+/** `open` gives the content as it is now, and is asked again for each new start. */
+export type Uploader = (target: UploadTarget, open: () => Promise<Content>, run: Run) => Promise<Uploaded>;
+
+export function createUploader(line: Line, send: Sender): Uploader {
+    const { client, platform } = line;
+    const request = batchedCall(line, (items: CallRequest<'requestUpload'>['items']) =>
+        client.call('requestUpload', { items }),
+    );
+    const complete = batchedCall(line, (items: CallRequest<'completeUpload'>['items']) =>
+        client.call('completeUpload', { items }),
+    );
+
+    async function attempt(target: UploadTarget, content: Content, run: Run): Promise<Uploaded> {
+        const { uploadId, folderId, name, onClash } = target;
+        const { sizeBytes, modifiedMs: sourceModifiedMs } = content;
+        requireFileSize(sizeBytes);
+        const begun = await request({ uploadId, folderId, name, onClash, sizeBytes, sourceModifiedMs }, run.signal);
+        if (begun.state === 'completed') {
+            run.report(sizeBytes, sizeBytes);
+            return { fileId: begun.fileId, name: begun.name };
+        }
+        const digests = await send({ uploadId, content, isResumed: begun.state === 'resumed' }, run);
+        return complete({ uploadId, checksum: await content.checksum(digests) }, run.signal);
+    }
+
+    return async (target, open, run) => {
+        let { uploadId } = target;
+        for (let starts = 1; ; starts += 1) {
+            const content = await open();
+            try {
+                return await attempt({ ...target, uploadId }, content, run);
+            } catch (error) {
+                // The server calls an id `cancelled` once it has dropped what was stored under it.
+                if (!isRefusal(error, 'source_changed', 'cancelled')) throw error;
+                await line.retry(() => line.store.remove(uploadId), run.signal);
+                uploadId = platform.randomId();
+                target.onRestart?.(uploadId);
+                if (starts === MAX_STARTS) {
+                    throw new Refusal('source_changed', 'The file keeps changing. Try again once it has been saved');
+                }
+            }
+        }
+    };
+}
