@@ -1,5 +1,6 @@
 import type { Handlers } from '../../../api/handlers';
 import { cancelUpload } from '../application/cancelUpload';
+import { completeUpload } from '../application/completeUpload';
 import { createFolder, ensureFolders } from '../application/createFolders';
 import { emptyTrash } from '../application/emptyTrash';
 import { listUploads } from '../application/listUploads';
@@ -15,6 +16,7 @@ import { trashEntries } from '../application/trashEntries';
 
 export const fileHandlers = {
     cancelUpload,
+    completeUpload,
     createFolder,
     ensureFolders,
     emptyTrash,

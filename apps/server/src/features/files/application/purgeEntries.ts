@@ -20,10 +20,10 @@ export async function purgeEntries(
     const deadline = deadlineFrom(clock);
     const rootIds = new Set<string>();
     const { results } = await commitChange(db, async (change) => {
-        const present = new Set((await loadStanding(change, caller.user, items)).map(({ id }) => id));
+        await loadStanding(change, caller.user, items);
         const doomed = new Set<Entry>();
         const answer = await resultForEach(items, (item) => {
-            if (!present.has(item.id)) return {};
+            if (!change.peek(entryDoc(db, item))) return {};
             const entry = permitted(change, caller.user, entryDoc(db, item), 'upload');
             if (!entry.deletedAt) throw new Refusal('conflict', `"${entry.name}" is not in Trash`);
             doomed.add(entry);
