@@ -4,15 +4,21 @@ import { File, FileMode, Paths, type Directory } from 'expo-file-system';
 
 import { removeIfPresent } from './privateFolders';
 
-/** Fills a hidden file in `folder`, which takes `name` only once it is whole. A later sink goes on from it. */
+/**
+ * Fills a hidden file, which takes `name` only once it is whole. `folder` belongs to this one download, and a later
+ * sink goes on from what it holds.
+ */
 export function createFileSink(folder: Directory, name: string): DownloadSink {
-    let partialName = '.part';
-    const partial = (): File => new File(folder, partialName);
+    let contentRef = '';
+    const partial = (): File => new File(folder, `.${contentRef}.part`);
     return {
         async open({ sizeBytes, storageRef }) {
-            partialName = `.${storageRef}.part`;
+            contentRef = storageRef;
             const file = partial();
-            if (!file.exists) file.create({ intermediates: true });
+            if (!file.exists) {
+                removeIfPresent(folder);
+                file.create({ intermediates: true });
+            }
             // The app may have been stopped in the middle of a chunk.
             const heldBytes = file.size - (file.size % CHUNK_BYTES);
             const freeBytes = Paths.availableDiskSpace;
@@ -30,7 +36,7 @@ export function createFileSink(folder: Directory, name: string): DownloadSink {
         },
         finish: () => partial().move(new File(folder, name), { overwrite: true }),
         async abandon(resumable) {
-            if (!resumable) removeIfPresent(partial());
+            if (!resumable) removeIfPresent(folder);
         },
     };
 }
