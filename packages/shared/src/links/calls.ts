@@ -28,10 +28,10 @@ export const linkTermsSchema = z.object({
 });
 
 export const linkCalls = {
-    /** Asking again with the same `linkId` gives the same link. */
+    /** Asking again with the same `linkId` gives the same link. Strict, or a misspelt limit would be no limit. */
     createLink: defineCall(
         'staff',
-        linkTermsSchema.extend({ linkId: idSchema.optional(), fileId: idSchema }),
+        linkTermsSchema.extend({ linkId: idSchema.optional(), fileId: idSchema }).strict(),
         z.object({ linkId: idSchema, url: z.url(), expiresAt: momentSchema }),
     ),
     /** For the link's creator or an admin. It also ends the downloads that are under way. */

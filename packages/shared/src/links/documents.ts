@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { byteCountSchema, idSchema, momentSchema, sealedSchema } from '../core';
+import { byteCountSchema, digestSchema, idSchema, momentSchema, sealedSchema } from '../core';
 
 const linkStateSchema = z.enum(['active', 'expired', 'exhausted', 'revoked']);
 export type LinkState = z.output<typeof linkStateSchema>;
@@ -25,6 +25,7 @@ const shareLinkSchema = keptSchema.extend({
     fileName: z.string(),
     sizeBytes: byteCountSchema,
     storageRef: z.string(),
+    checksum: digestSchema,
     hasPassword: z.boolean(),
     maxDownloads: z.int().nullable(),
     downloads: z.int(),
@@ -68,8 +69,8 @@ const linkDownloadSchema = keptSchema.extend({
     /** The parts of the file that reached the recipient, in order and apart. */
     reached: z.array(z.object({ start: byteCountSchema, end: byteCountSchema })),
     deliveredAt: momentSchema.nullable(),
-    /** False once the whole file has gone out. */
-    mayRestart: z.boolean(),
+    /** A second click makes a browser drop what the first one fetched, so until then the file may go out again. */
+    restartUntil: momentSchema.nullable(),
 });
 export type LinkDownload = z.output<typeof linkDownloadSchema>;
 

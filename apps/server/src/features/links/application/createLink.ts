@@ -61,6 +61,7 @@ async function issue(parts: ServerParts, caller: Caller, id: string, input: Call
         fileName: file.name,
         sizeBytes: file.sizeBytes,
         storageRef: file.storageRef,
+        checksum: file.checksum,
         hasPassword: password !== null,
         maxDownloads,
         downloads: 0,

@@ -4,3 +4,7 @@ import type { ServerSettings } from '../../../parts';
 export function publicAddress({ clientConfig }: ServerSettings, path: string): URL {
     return new URL(`${clientConfig.linksUrl.replace(/\/$/, '')}/${path}`);
 }
+
+export function grantAddress(settings: ServerSettings, grantToken: string): URL {
+    return publicAddress(settings, `grants/${grantToken}`);
+}

@@ -1,0 +1,3 @@
+import { serveStreamedDownloads } from '@stowgate/shared/streamedDownload';
+
+serveStreamedDownloads();
