@@ -17,7 +17,7 @@ import { createFunctions } from '@stowgate/server/createFunctions';
 import type { ServerParts } from '@stowgate/server/parts';
 import express from 'express';
 
-import { requireDeclaredIndexes } from './indexes';
+import { recordIndexUsage } from './indexes';
 import { SERVER_ASSETS_DIR, WEB_BUILD_DIR } from './paths';
 
 export type TestStack = Awaited<ReturnType<typeof startTestStack>>;
@@ -92,11 +92,8 @@ export async function startTestStack({ instances = 1, adjust = (parts: ServerPar
             await front.stop();
             for (const server of servers) server.close().closeAllConnections();
             await rm(dir, { recursive: true, force: true, maxRetries: 3 });
-            try {
-                await requireDeclaredIndexes(settings);
-            } finally {
-                await fetch(`${projectUrl}/databases/(default)/documents`, { method: 'DELETE' });
-            }
+            await recordIndexUsage(settings);
+            await fetch(`${projectUrl}/databases/(default)/documents`, { method: 'DELETE' });
         },
     };
 }

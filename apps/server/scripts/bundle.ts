@@ -17,7 +17,14 @@ export async function bundleAssets(outdir: string): Promise<void> {
     const common = { outdir, bundle: true, entryNames: '[name]', logLevel: 'error' } as const;
     await Promise.all([
         build({ ...common, entryPoints: matching(/\.(browser\.ts|css)$/), minify: true, target: 'es2022' }),
-        build({ ...common, entryPoints: matching(/\.worker\.ts$/), platform: 'node', outExtension: { '.js': '.cjs' } }),
+        // A second, bundled copy of piscina could not hand buffers back without copying them.
+        build({
+            ...common,
+            entryPoints: matching(/\.worker\.ts$/),
+            platform: 'node',
+            external: ['piscina'],
+            outExtension: { '.js': '.cjs' },
+        }),
     ]);
 }
 

@@ -3,6 +3,7 @@ import { onSchedule, type ScheduleFunction } from 'firebase-functions/scheduler'
 
 import { routeCall } from './api/callRouter';
 import type { Handlers } from './api/handlers';
+import { RUNTIME } from './config/runtime';
 import { adminHandlers } from './features/admin/api/adminHandlers';
 import { fileHandlers } from './features/files/api/fileHandlers';
 import { linkHandlers } from './features/links/api/linkHandlers';
@@ -46,10 +47,10 @@ export function createFunctions(makeParts: () => ServerParts): ServerFunctions {
         onCall({ cors: parts().settings.allowedOrigins }, (request) => routeCall(parts(), handlers, request)),
     );
     return {
-        api: onRequest((request, response) => callable()(request, response)),
-        blobs: onRequest((request, response) => void blobs()(request, response)),
-        links: onRequest((request, response) => void links()(request, response)),
-        sweep: onSchedule('every 15 minutes', () => sweep(parts())),
+        api: onRequest(RUNTIME.api, (request, response) => callable()(request, response)),
+        blobs: onRequest(RUNTIME.blobs, (request, response) => void blobs()(request, response)),
+        links: onRequest(RUNTIME.links, (request, response) => void links()(request, response)),
+        sweep: onSchedule(RUNTIME.sweep, () => sweep(parts())),
     };
 }
 

@@ -1,4 +1,4 @@
-import { calls, type ClientConfig } from '@stowgate/shared';
+import { calls, type ClientConfig, type Refusal } from '@stowgate/shared';
 import { deleteApp, initializeApp } from 'firebase/app';
 import { connectAuthEmulator, initializeAuth, inMemoryPersistence, type Persistence } from 'firebase/auth';
 import { connectFirestoreEmulator, getFirestore, setLogLevel, type Firestore } from 'firebase/firestore';
@@ -30,7 +30,8 @@ export interface Client extends LiveData {
     firestore: Firestore;
     /** Asks the server for its settings as they are now, to keep as the next start's `knownConfig`. */
     currentConfig(): Promise<ClientConfig>;
-    signOut(): Promise<void>;
+    /** `reason` is what the sign-in screen then says. */
+    signOut(reason?: Refusal): Promise<void>;
     close(): Promise<void>;
 }
 
@@ -76,10 +77,10 @@ export async function connect(options: ClientOptions): Promise<Client> {
         connectivity,
         firestore,
         currentConfig,
-        async signOut() {
+        async signOut(reason) {
             // Signing out must work offline too: the tokens that could use the session are dropped either way.
             if (connectivity.get()) await call('signOut', {}).catch(() => undefined);
-            await session.end(null);
+            await session.end(reason ?? null);
         },
         async close() {
             stopWatching();

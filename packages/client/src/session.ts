@@ -1,6 +1,6 @@
 import { isRefusal, Refusal, sessionClaimsSchema, sessionEndRefusal, type SessionClaims } from '@stowgate/shared';
 import { FirebaseError } from 'firebase/app';
-import { signInWithCustomToken, signOut, type Auth } from 'firebase/auth';
+import { onAuthStateChanged, signInWithCustomToken, signOut, type Auth } from 'firebase/auth';
 
 import type { Connectivity } from './connectivity';
 import { createObservable, type Observable } from './observable';
@@ -34,8 +34,17 @@ export function createSession(auth: Auth, connectivity: Connectivity): SessionCo
 
     const denials = createObservable(0);
 
+    // A browser's tabs share one stored sign-in, so each follows what the others do.
+    onAuthStateChanged(auth, (user) => {
+        const current = state.get();
+        if (user?.uid === (current.phase === 'signedIn' ? current.userId : undefined)) return;
+        state.set(user ? { phase: 'signedIn', userId: user.uid } : { phase: 'signedOut', reason: null });
+    });
+
     async function end(reason: Refusal | null): Promise<void> {
-        if (state.get().phase === 'signedOut') return;
+        const current = state.get();
+        // The bare fact can arrive before its reason: Firebase drops a disabled user before it says why.
+        if (current.phase === 'signedOut' && (current.reason || !reason)) return;
         state.set({ phase: 'signedOut', reason });
         await signOut(auth);
     }
@@ -65,7 +74,8 @@ export function createSession(auth: Auth, connectivity: Connectivity): SessionCo
         } catch (error) {
             if (isRefusal(error, 'forbidden')) denials.set(denials.get() + 1);
             // A late refusal of the last person's request must not end the next person's session.
-            if (isRefusal(error) && endsSession(error) && state.get() === startedIn) await end(error);
+            const isOurs = startedIn.phase === 'signedIn' && (state.get() === startedIn || !auth.currentUser);
+            if (isRefusal(error) && endsSession(error) && isOurs) await end(error);
             throw error;
         }
     }

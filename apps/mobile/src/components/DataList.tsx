@@ -7,15 +7,15 @@ import { Awaiting } from './EmptyState';
 
 export interface RowSource<Item> {
     rows: Item[] | null;
-    error: { message: string } | null;
-    retry: () => void;
+    error?: { message: string } | null;
+    retry?: () => void;
     loadMore?: () => void;
 }
 
 export interface DataListProps<Item> {
     source: RowSource<Item>;
     renderRow: (item: Item) => ReactElement;
-    empty: ReactElement;
+    empty?: ReactElement;
     /** Scrolls away with the rows. */
     header?: ReactElement;
 }

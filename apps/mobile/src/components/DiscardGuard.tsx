@@ -3,8 +3,20 @@ import { useState, type ReactElement } from 'react';
 
 import { Dialog } from './Dialog';
 
+const UNSAVED_FORM = {
+    title: 'Discard your changes?',
+    consequence: 'What you typed here has not been saved.',
+    closeLabel: 'Keep editing',
+};
+
 /** Asks before a screen is left with changes that are not saved. */
-export function DiscardGuard({ unsaved }: { unsaved: boolean }): ReactElement | null {
+export function DiscardGuard({
+    unsaved,
+    wording = UNSAVED_FORM,
+}: {
+    unsaved: boolean;
+    wording?: typeof UNSAVED_FORM;
+}): ReactElement | null {
     const navigation = useNavigation();
     const [leaving, setLeaving] = useState<NavigationAction | null>(null);
     usePreventRemove(unsaved, ({ data }) => setLeaving(data.action));
@@ -12,10 +24,8 @@ export function DiscardGuard({ unsaved }: { unsaved: boolean }): ReactElement | 
     return (
         <Dialog
             icon="pencil-off-outline"
-            title="Discard your changes?"
-            consequence="What you typed here has not been saved."
+            {...wording}
             danger
-            closeLabel="Keep editing"
             onClose={() => setLeaving(null)}
             action={{ label: 'Discard', onPress: () => navigation.dispatch(leaving) }}
         />

@@ -32,12 +32,12 @@ export function EmptyState({ icon, message, detail, tone, children }: EmptyState
 }
 
 /** What stands in for content that has not come: a spinner, or the reason with a way to try again. */
-export function Awaiting({ error, retry }: { error: { message: string } | null; retry: () => void }): ReactElement {
+export function Awaiting({ error, retry }: { error?: { message: string } | null; retry?: () => void }): ReactElement {
     if (!error)
         return <ActivityIndicator aria-label="Loading" size="large" color={colors.brand} style={styles.state} />;
     return (
         <EmptyState icon="alert-circle-outline" tone="danger" message={error.message}>
-            <Button label="Retry" kind="secondary" icon="refresh" onPress={retry} />
+            {retry && <Button label="Retry" kind="secondary" icon="refresh" onPress={retry} />}
         </EmptyState>
     );
 }

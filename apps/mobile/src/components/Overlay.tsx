@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radius, shadows, space } from '../styles/tokens';
+import { Coverable } from './Coverable';
 
 interface OverlayProps extends PropsWithChildren {
     label: string;
@@ -16,10 +17,12 @@ export function Overlay({ label, position, onClose, children }: OverlayProps): R
     const margins = { marginTop: top + space.md, marginBottom: bottom + space.md };
     return (
         <Modal aria-label={label} transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
-            <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { justifyContent: position }]}>
-                <View style={[styles.card, margins]}>{children}</View>
-                <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-            </KeyboardAvoidingView>
+            <Coverable>
+                <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { justifyContent: position }]}>
+                    <View style={[styles.card, margins]}>{children}</View>
+                    <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+                </KeyboardAvoidingView>
+            </Coverable>
         </Modal>
     );
 }

@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { colors, radius, space, TOUCH_TARGET_PT } from '../styles/tokens';
+import { radius, space } from '../styles/tokens';
+import { Chip } from './Chip';
 import { ChoiceSheet } from './ChoiceSheet';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { Icon } from './Icon';
@@ -18,41 +19,34 @@ export function Select<Value>({ error, hint, chip, disabled, ...chooser }: Selec
     const [open, setOpen] = useState(false);
     const { label, choices, value } = chooser;
     const shown = choices.find((choice) => choice.value === value)?.label ?? 'Choose';
-    const opener = (
-        <Tappable
-            aria-label={`${label}: ${shown}`}
-            disabled={disabled}
-            onPress={() => setOpen(true)}
-            style={[
-                styles.opener,
-                chip ? styles.chip : styles.field,
-                chip && value !== choices[0]?.value && styles.set,
-            ]}
-        >
-            <Words size={chip ? 'label' : 'body'} numberOfLines={1} style={styles.value}>
-                {shown}
-            </Words>
-            <Icon name="chevron-down" size={20} />
-        </Tappable>
-    );
+    const press = { disabled, onPress: () => setOpen(true) };
     return (
         <>
-            {chip ? opener : <FieldFrame {...{ label, error, hint }}>{opener}</FieldFrame>}
+            {chip ? (
+                <Chip {...press} label={label} value={shown} isSet={value !== choices[0]?.value} />
+            ) : (
+                <FieldFrame {...{ label, error, hint }}>
+                    <Tappable {...press} aria-label={`${label}: ${shown}`} style={styles.opener}>
+                        <Words numberOfLines={1} style={styles.value}>
+                            {shown}
+                        </Words>
+                        <Icon name="chevron-down" size={20} />
+                    </Tappable>
+                </FieldFrame>
+            )}
             {open && <ChoiceSheet {...chooser} onClose={() => setOpen(false)} />}
         </>
     );
 }
 
 const styles = StyleSheet.create({
-    opener: { flexDirection: 'row', alignItems: 'center', gap: space.xs, borderRadius: radius.md },
-    field: { flex: 1, minHeight: 50, paddingHorizontal: space.md },
-    chip: {
-        minHeight: TOUCH_TARGET_PT,
-        maxWidth: 220,
-        paddingHorizontal: 12,
-        borderWidth: 1,
-        borderColor: colors.border,
+    opener: {
+        flex: 1,
+        flexDirection: 'row',
+        alignItems: 'center',
+        minHeight: 50,
+        paddingHorizontal: space.md,
+        borderRadius: radius.md,
     },
-    set: { backgroundColor: colors.brandTint, borderColor: colors.brand },
-    value: { flexGrow: 1, flexShrink: 1 },
+    value: { flex: 1 },
 });

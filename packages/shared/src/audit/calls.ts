@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { defineCall, idSchema, momentSchema } from '../core';
+import { defineCall, idSchema, momentSchema, timeZoneSchema } from '../core';
 import { deviceTypeSchema } from '../session';
 import { historyFilterSchema, historyNameSchema } from './histories';
 import { logCursorSchema, tallySchema } from './rollUps';
@@ -26,7 +26,7 @@ export const auditCalls = {
             exportId: idSchema,
             history: historyNameSchema,
             filter: historyFilterSchema,
-            timeZone: z.string().max(100),
+            timeZone: timeZoneSchema,
             after: logCursorSchema.nullable(),
         }),
         z.object({ csv: z.string(), rowCount: z.int(), next: logCursorSchema.nullable() }),

@@ -44,3 +44,9 @@ export function changesOf({ before, after }: Pick<AuditEvent, 'before' | 'after'
     });
     return Object.fromEntries(changes);
 }
+
+export function changesInWords(event: AuditEvent): string {
+    return Object.entries(changesOf(event))
+        .map((change) => change.join(': '))
+        .join('; ');
+}

@@ -27,3 +27,11 @@ export const labelSchema = z
 /** A secret encrypted under the master key `keyId`. */
 export const sealedSchema = z.object({ keyId: z.string(), data: z.string() });
 export type Sealed = z.output<typeof sealedSchema>;
+
+export const timeZoneSchema = z.string().refine((timeZone) => {
+    try {
+        return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
+    } catch {
+        return false;
+    }
+}, 'That time zone is not known');

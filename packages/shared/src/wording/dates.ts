@@ -11,3 +11,7 @@ export function formatDate(moment: Date): string {
 export function formatDateTime(moment: Date): string {
     return format(moment, 'd MMM yyyy, HH:mm');
 }
+
+export function localTimeZone(): string {
+    return Intl.DateTimeFormat().resolvedOptions().timeZone;
+}

@@ -12,7 +12,7 @@ import type { Caller } from '../../../api/caller';
 import { derivedId } from '../../../infrastructure/derivedId';
 import type { ServerParts } from '../../../parts';
 import { actorOf, logAction } from '../../audit/application/eventLog';
-import { historyCsv, localTimeIn } from '../domain/historyCsv';
+import { historyCsv } from '../domain/historyCsv';
 
 /** Rows are small, but one action's before and after can list a thousand members. */
 const ROWS_PER_PAGE: Record<HistoryName, number> = {
@@ -28,7 +28,7 @@ export async function exportHistory(
     input: CallInput<'exportHistory'>,
 ): Promise<CallOutput<'exportHistory'>> {
     const { history, filter, after } = input;
-    const viewer = { timeZone: input.timeZone, localTime: localTimeIn(input.timeZone), now: parts.clock.now() };
+    const viewer = { timeZone: input.timeZone, now: parts.clock.now() };
     if (!after) await logExport(parts, caller, input);
 
     const { where, orderBy } = historyQuery(history, caller.company.id, filter);

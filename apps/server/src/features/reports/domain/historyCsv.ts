@@ -1,29 +1,29 @@
 import {
     AUDIT_AREA_LABELS,
-    changesOf,
+    changesInWords,
     DEVICE_TYPE_LABELS,
     DIRECTION_LABELS,
     LINK_RECIPIENT,
     LINK_STANDING_LABELS,
     linkStandingAt,
     LOGIN_RESULT_LABELS,
-    Refusal,
     TRANSFER_DEVICE_LABELS,
     UNREGISTERED_NETWORK,
     type DocumentOf,
     type HistoryName,
 } from '@stowgate/shared';
-import { stringify } from 'csv-stringify/sync';
+import { spreadsheetCsv } from '@stowgate/shared/spreadsheet';
 
 interface Viewer {
     timeZone: string;
-    localTime: (moment: Date) => string;
     now: Date;
 }
 
 type Columns<Name extends HistoryName> = Record<string, (row: DocumentOf<Name>) => string | number | null>;
 
-function columnsFor({ timeZone, localTime, now }: Viewer): { [Name in HistoryName]: Columns<Name> } {
+function columnsFor({ timeZone, now }: Viewer): { [Name in HistoryName]: Columns<Name> } {
+    // Swedish spells it `2027-03-31 16:00:00`, which spreadsheets read as a date in every locale.
+    const localTime = new Intl.DateTimeFormat('sv-SE', { timeZone, dateStyle: 'short', timeStyle: 'medium' }).format;
     const time = { [`Time (${timeZone})`]: ({ at }: { at: Date }) => localTime(at) };
     // Local time repeats an hour each autumn.
     const exactTime = { 'Exact time': ({ at }: { at: Date }) => at.toISOString() };
@@ -67,16 +67,12 @@ function columnsFor({ timeZone, localTime, now }: Viewer): { [Name in HistoryNam
             By: (row) => row.actorName,
             Subject: (row) => row.targetName,
             'IP address': (row) => row.ip,
-            Changes: (row) =>
-                Object.entries(changesOf(row))
-                    .map((change) => change.join(': '))
-                    .join('; '),
+            Changes: changesInWords,
             ...exactTime,
         },
     };
 }
 
-/** Excel needs the byte order mark to read UTF-8, and would run a name that starts with `=` as a formula. */
 export function historyCsv<Name extends HistoryName>(
     history: Name,
     rows: DocumentOf<Name>[],
@@ -85,20 +81,5 @@ export function historyCsv<Name extends HistoryName>(
 ): string {
     const columns: Columns<Name> = columnsFor(viewer)[history];
     const records = rows.map((row) => Object.values(columns).map((cell) => cell(row)));
-    return stringify(isFirstPage ? [Object.keys(columns), ...records] : records, {
-        bom: isFirstPage,
-        escape_formulas: true,
-        // Where Excel splits at semicolons, an unquoted "a;=1+1" would start a formula of its own.
-        quoted_string: true,
-        record_delimiter: 'windows',
-    });
-}
-
-/** `2027-03-31 16:00:00`, which spreadsheets read as a date in every locale. Swedish happens to spell it so. */
-export function localTimeIn(timeZone: string): Viewer['localTime'] {
-    try {
-        return new Intl.DateTimeFormat('sv-SE', { timeZone, dateStyle: 'short', timeStyle: 'medium' }).format;
-    } catch {
-        throw new Refusal('invalid', 'That time zone is not known', { field: 'timeZone' });
-    }
+    return spreadsheetCsv(isFirstPage ? [Object.keys(columns), ...records] : records, isFirstPage);
 }
