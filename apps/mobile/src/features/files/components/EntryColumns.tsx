@@ -12,7 +12,7 @@ import { entryTable } from './entryTable';
 const COLUMNS = ['name', 'size', 'modified'] as const;
 type Column = (typeof COLUMNS)[number];
 
-interface EntryColumnsProps {
+export interface EntryColumnsProps {
     modifiedTitle?: string;
     /** Give it where the rows have an `extra`. */
     extraTitle?: string;

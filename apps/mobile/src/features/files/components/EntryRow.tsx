@@ -12,7 +12,7 @@ import { useIsWide } from '../../../styles/useIsWide';
 import { Checkbox, type CheckboxProps } from './Checkbox';
 import { entryTable } from './entryTable';
 
-export interface EntryRowProps {
+interface EntryRowProps {
     name: string;
     isFolder: boolean;
     sizeBytes?: number | null;

@@ -1,0 +1,40 @@
+import { entryNameSchema } from '@stowgate/shared';
+import { randomUUID } from 'expo-crypto';
+import { useState, type ReactElement } from 'react';
+import { z } from 'zod';
+
+import { useSchemaForm } from '../../../app/state/useSchemaForm';
+import { Dialog } from '../../../components/Dialog';
+import { FormText } from '../../../components/FormFields';
+import type { IconName } from '../../../components/Icon';
+
+const nameFormSchema = z.object({ name: entryNameSchema });
+
+interface NameDialogProps {
+    icon: IconName;
+    title: string;
+    confirmLabel: string;
+    currentName?: string;
+    /** Every try from one dialog has the same `requestId`. */
+    onSave: (name: string, requestId: string) => Promise<unknown>;
+    onClose: () => void;
+}
+
+export function NameDialog({ confirmLabel, currentName = '', onSave, ...dialog }: NameDialogProps): ReactElement {
+    const [requestId] = useState(() => randomUUID());
+    const { control, submit, busy, failure } = useSchemaForm(nameFormSchema, { name: currentName }, ({ name }) =>
+        onSave(name, requestId).then(dialog.onClose),
+    );
+    return (
+        <Dialog {...dialog} failure={failure} action={{ label: confirmLabel, onPress: submit, busy }}>
+            <FormText
+                control={control}
+                name="name"
+                label="Name"
+                autoFocus
+                enterKeyHint="done"
+                onSubmitEditing={submit}
+            />
+        </Dialog>
+    );
+}

@@ -1,0 +1,55 @@
+import type { Refusal, StoredFile } from '@stowgate/shared';
+import { useState } from 'react';
+
+import { useAppNavigation, useParams } from '../../../app/navigation/hooks';
+import { useLiveDocument } from '../../../app/state/liveData';
+import { entryOfFile } from '../domain/entries';
+import type { Root } from '../domain/roots';
+import { useEntryActions, type EntryAction, type EntryActions } from './useEntryActions';
+import { isLoss, usePlace, type Loss } from './usePlace';
+
+const MAIN_ACTIONS: EntryAction['id'][] = ['download', 'link'];
+
+interface FileDetail {
+    /** Null while it is loading, and once it is lost. */
+    found: { file: StoredFile; root: Root } | null;
+    /** The names of the folders above it. */
+    path: string[];
+    loss: Loss | null;
+    error: Refusal | null;
+    retry: () => void;
+    actions: EntryActions;
+    mainActions: EntryAction[];
+    otherActions: EntryAction[];
+    isMenuShown: boolean;
+    showMenu: (shown: boolean) => void;
+}
+
+export function useFileDetail(): FileDetail {
+    const navigation = useAppNavigation();
+    const { fileId } = useParams<'FileDetail'>();
+    const { document: file, error, retry } = useLiveDocument('files', fileId);
+    const { root, trail, loss } = usePlace(file?.folderId, file?.rootId);
+    const actions = useEntryActions((done) => done === 'delete' && navigation.isFocused() && navigation.goBack());
+    const [isMenuShown, showMenu] = useState(false);
+
+    function ownLoss(): Loss | null {
+        if (file?.deletedAt) return 'deleted';
+        return file === null || isLoss(error) ? 'unknown' : null;
+    }
+
+    const found = file && root && !file.deletedAt ? { file, root } : null;
+    const offered = found ? actions.offeredFor([entryOfFile(found.file)]) : [];
+    return {
+        found,
+        path: trail.map(({ name }) => name),
+        loss: loss ?? ownLoss(),
+        error,
+        retry,
+        actions,
+        mainActions: offered.filter(({ id }) => MAIN_ACTIONS.includes(id)),
+        otherActions: offered.filter(({ id }) => !MAIN_ACTIONS.includes(id)),
+        isMenuShown,
+        showMenu,
+    };
+}

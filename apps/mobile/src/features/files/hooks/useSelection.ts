@@ -1,0 +1,61 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+import { useAction } from '../../../app/state/useAction';
+import type { Entry } from '../domain/entries';
+import type { Listing } from './useEntries';
+
+export interface Selection {
+    active: boolean;
+    entries: Entry[];
+    hasAll: boolean;
+    /** While the rest of a long list is being read for Select all. */
+    busy: boolean;
+    has: (entry: Entry) => boolean;
+    begin: () => void;
+    toggle: (entry: Entry) => void;
+    toggleAll: () => void;
+    end: () => void;
+}
+
+export function useSelection({ rows, readAll }: Listing): Selection {
+    const [chosen, setChosen] = useState<ReadonlyMap<string, Entry> | null>(null);
+    const active = chosen !== null;
+    const has = ({ id }: Entry): boolean => chosen?.has(id) ?? false;
+    const hasAll = rows !== null && rows.length > 0 && rows.every(has);
+    const end = useCallback(() => setChosen(null), []);
+
+    const selectAll = useAction(async () => {
+        const all = await readAll();
+        setChosen(new Map(all.map((entry) => [entry.id, entry])));
+    });
+
+    function toggle(entry: Entry): void {
+        const next = new Map(chosen);
+        if (!next.delete(entry.id)) next.set(entry.id, entry);
+        setChosen(next.size > 0 ? next : null);
+    }
+
+    useFocusEffect(
+        useCallback(() => {
+            if (!active || Platform.OS !== 'android') return undefined;
+            return BackHandler.addEventListener('hardwareBackPress', () => {
+                end();
+                return true;
+            }).remove;
+        }, [active, end]),
+    );
+
+    return {
+        active,
+        entries: [...(chosen?.values() ?? [])],
+        hasAll,
+        busy: selectAll.busy,
+        has,
+        begin: () => setChosen(new Map()),
+        toggle,
+        toggleAll: hasAll ? end : selectAll.run,
+        end,
+    };
+}

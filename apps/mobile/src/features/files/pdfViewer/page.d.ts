@@ -1,0 +1,5 @@
+/** Metro treats a page as an asset. */
+declare module '*.html' {
+    const asset: number;
+    export default asset;
+}
