@@ -9,6 +9,7 @@ import {
     trashEntries,
     trashQuery,
 } from '@stowgate/client';
+import { settleTrash } from '@stowgate/server/features/files/application/settleTrash';
 import { sweepFiles } from '@stowgate/server/features/files/application/sweepFiles';
 import { trashEntries as trashOnServer } from '@stowgate/server/features/files/application/trashEntries';
 import { sweep } from '@stowgate/server/jobs/sweep';
@@ -205,12 +206,11 @@ describe('Trash', () => {
             const used = async () => (await bob.stored()).usedBytes + (await cat.stored()).usedBytes;
             const whole = await used();
             const trashPartly = async () => {
-                const reply = await trashOnServer(
-                    outOfTime(stack),
-                    { user: await bob.stored(), ip: '::1' },
-                    { items: [tree] },
-                );
-                expect(reply.unsettledRootIds).toEqual([rootId]);
+                const caller = { user: await bob.stored(), ip: '::1' };
+                expect(await trashOnServer(outOfTime(stack), caller, { items: [tree] })).toMatchObject({
+                    unsettledRootIds: [rootId],
+                });
+                expect(await settleTrash(outOfTime(stack), caller, { rootId })).toEqual({ done: false });
                 expect(await used()).toSatisfy((bytes) => bytes > 0 && bytes < whole);
             };
             const restore = async () => {

@@ -1,6 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
 import { findByName, restoreEntries, trashEntries, versionsQuery } from '@stowgate/client';
+import { inGroupsOf } from '@stowgate/shared';
 import { afterAll, afterEach, describe, expect, test } from 'vitest';
 
 import { newCompany, newDevice, signedInClient } from '../../support/company';
@@ -97,6 +98,22 @@ describe('quota', () => {
         await Promise.all([phone, cat].map(({ call }) => call('cancelUpload', { items: [item, item] })));
         expect(await cat.stored()).toMatchObject({ reservedBytes: 0 });
         expect(await request(cat, item)).toMatchObject(refused('cancelled'));
+    });
+
+    test('unfinished uploads are listed a page at a time', async () => {
+        const { admin } = await newCompany(stack);
+        const items = Array.from({ length: 201 }, () => ({
+            uploadId: randomUUID(),
+            folderId: admin.myBoxId,
+            name: 'a',
+            sizeBytes: 1,
+        }));
+        await Promise.all(inGroupsOf(200, items).map((group) => admin.call('requestUpload', { items: group })));
+        const first = await admin.call('listUploads', {});
+        const second = await admin.call('listUploads', { after: first.uploads.at(-1).uploadId });
+        expect([first.more, second.more]).toEqual([true, false]);
+        const idsOf = (uploads) => uploads.map(({ uploadId }) => uploadId);
+        expect(idsOf([...first.uploads, ...second.uploads])).toEqual(idsOf(items).sort());
     });
 
     test('fill, delete, fill again: the restore is refused', async () => {

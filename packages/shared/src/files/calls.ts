@@ -47,10 +47,10 @@ export const fileCalls = {
         resultsOf(uploadedSchema),
     ),
     cancelUpload: defineCall('member', batchOf(z.object({ uploadId: idSchema })), z.void()),
-    /** The caller's unfinished uploads on every device. With `more`, ask again after cancelling these. */
+    /** The caller's unfinished uploads on every device. With `more`, ask again `after` the last one's id. */
     listUploads: defineCall(
         'member',
-        nothing,
+        z.object({ after: idSchema.optional() }),
         z.object({ uploads: z.array(unfinishedUploadSchema), more: z.boolean() }),
     ),
 

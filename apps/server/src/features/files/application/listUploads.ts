@@ -1,15 +1,18 @@
-import { MAX_BATCH_ITEMS, type CallOutput } from '@stowgate/shared';
+import { MAX_BATCH_ITEMS, type CallInput, type CallOutput } from '@stowgate/shared';
+import { FieldPath } from 'firebase-admin/firestore';
 
 import type { Caller } from '../../../api/caller';
 import { readAll } from '../../../infrastructure/database';
 import type { ServerParts } from '../../../parts';
 import { unfinishedUploads } from './uploadRecords';
 
-export async function listUploads({ db }: ServerParts, { user }: Caller): Promise<CallOutput<'listUploads'>> {
-    const found = await unfinishedUploads(db)
-        .where('ownerUserId', '==', user.id)
-        .limit(MAX_BATCH_ITEMS + 1)
-        .get();
+export async function listUploads(
+    { db }: ServerParts,
+    { user }: Caller,
+    { after }: CallInput<'listUploads'>,
+): Promise<CallOutput<'listUploads'>> {
+    const own = unfinishedUploads(db).where('ownerUserId', '==', user.id).orderBy(FieldPath.documentId());
+    const found = await (after ? own.startAfter(after) : own).limit(MAX_BATCH_ITEMS + 1).get();
     const blobs = found.docs.slice(0, MAX_BATCH_ITEMS).map((blob) => blob.data());
     const deviceIds = new Set(blobs.flatMap(({ upload }) => upload?.deviceId ?? []));
     const devices = await readAll(
@@ -22,5 +25,5 @@ export async function listUploads({ db }: ServerParts, { user }: Caller): Promis
         const deviceName = devices.find((device) => device?.id === deviceId)?.name ?? null;
         return { uploadId, folderId, name, sizeBytes, touchedAt, deviceId, deviceName };
     });
-    return { uploads: uploads.sort((a, b) => b.sizeBytes - a.sizeBytes), more: found.size > MAX_BATCH_ITEMS };
+    return { uploads, more: found.size > MAX_BATCH_ITEMS };
 }

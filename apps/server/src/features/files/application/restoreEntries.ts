@@ -29,14 +29,18 @@ export function restoreEntries(
         // Asked together first, so that all is loaded in a few round trips and not in some for each item.
         await Promise.all(trashed.map((entry) => wayBack(change, user, entry).catch(asRefusal)));
 
-        // Last deleted, first restored: a folder is back by the time that what was deleted from it needs it.
-        const deletedMs = new Map(trashed.map(({ id, deletedAt }) => [id, Number(deletedAt)]));
-        const inOrder = items.toSorted((a, b) => (deletedMs.get(b.id) ?? 0) - (deletedMs.get(a.id) ?? 0));
+        const turns = trashed.toSorted(outermostFirst).map(({ id }) => id);
+        const inOrder = items.toSorted((a, b) => turns.indexOf(a.id) - turns.indexOf(b.id));
         const { results } = await resultForEach(inOrder, (item) =>
             restore(parts, change, caller, permitted(change, user, entryDoc(parts.db, item), 'upload')),
         );
         return { results: items.flatMap((item) => results[inOrder.indexOf(item)] ?? []) };
     });
+}
+
+/** A folder was deleted after what was deleted from it, or in the same call, and has to be back before it. */
+function outermostFirst(a: Entry, b: Entry): number {
+    return Number(b.deletedAt) - Number(a.deletedAt) || a.pathHint.length - b.pathHint.length;
 }
 
 async function wayBack(change: Change, user: User, entry: Entry): Promise<WayBack> {
