@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { pastedRangesSchema, policySchema } from '../company';
 import { defineCall, idSchema, labelSchema, momentSchema, nothing } from '../core';
 import { entryNameSchema, folderMemberSchema } from '../files';
-import { passwordSchema } from '../session';
+import { passwordSchema, type Device } from '../session';
 import { newUserSchema, userEditSchema } from './users';
 
 export const MAX_DEVICES_A_DECISION = 200;
@@ -34,6 +34,12 @@ export const sharedFolderFormSchema = z.object({
 });
 
 export const siteFormSchema = z.object({ siteId: idSchema, name: labelSchema, ranges: pastedRangesSchema });
+
+export const DEVICE_STATE_LABELS: Record<Device['state'], string> = {
+    pending: 'Pending',
+    approved: 'Approved',
+    rejected: 'Rejected',
+};
 
 const deviceDecisionSchema = z.object({
     deviceIds: z

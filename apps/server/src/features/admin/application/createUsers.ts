@@ -8,6 +8,7 @@ import { createMissingAccounts } from '../infrastructure/firebaseAccounts';
 import { changeAsAdmin } from './change';
 import { readGroupsOf, requireFittingRoleAndGroup, requireFreeLoginIds } from './checkProfiles';
 import { prepareAccount, writeAccount } from './newAccount';
+import { requireUnusedIds } from './requireUnusedIds';
 
 /** Creates all of the users or none. Firebase looks up at most 100 accounts at once, so that is a batch's limit. */
 export async function createUsers(parts: ServerParts, caller: Caller, newUsers: NewUser[]): Promise<void> {
@@ -19,9 +20,11 @@ export async function createUsers(parts: ServerParts, caller: Caller, newUsers: 
         const madeEarlier = stored.flatMap((user) => (user ? ownedBy(change.company, user) : []));
         const fresh = accounts.filter((_account, index) => !stored[index]);
         const freshUsers = fresh.map(({ user }) => user);
+        const freshIds = freshUsers.map(({ id }) => id);
         const [groups] = await Promise.all([
             readGroupsOf(parts, change, freshUsers),
             requireFreeLoginIds(parts, change, freshUsers),
+            requireUnusedIds(change, freshIds, parts.db.groups),
         ]);
         for (const account of fresh) {
             requireFittingRoleAndGroup(account.user, groups);

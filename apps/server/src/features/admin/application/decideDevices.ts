@@ -1,4 +1,11 @@
-import { Refusal, type CallInput, type Device, type DeviceDecision, type User } from '@stowgate/shared';
+import {
+    DEVICE_STATE_LABELS,
+    Refusal,
+    type CallInput,
+    type Device,
+    type DeviceDecision,
+    type User,
+} from '@stowgate/shared';
 
 import type { Caller } from '../../../api/caller';
 import { readAll } from '../../../infrastructure/database';
@@ -6,12 +13,6 @@ import type { ServerParts } from '../../../parts';
 import { endSessions, liveSessionsOf } from '../../session/application/endSessions';
 import { ownedBy } from '../domain/ownership';
 import { changeAsAdmin, type Change } from './change';
-
-const STATE_LABELS: Record<Device['state'], string> = {
-    pending: 'Pending',
-    approved: 'Approved',
-    rejected: 'Rejected',
-};
 
 export async function decideDevices(
     parts: ServerParts,
@@ -55,7 +56,7 @@ export function writeDecision(
         action: state === 'approved' ? 'Approved device' : refused,
         targetId: device.id,
         targetName: `${device.name} (${owner.name})`,
-        before: { State: STATE_LABELS[device.state] },
-        after: { State: STATE_LABELS[state] },
+        before: { State: DEVICE_STATE_LABELS[device.state] },
+        after: { State: DEVICE_STATE_LABELS[state] },
     });
 }

@@ -6,18 +6,21 @@ import { differences, groupFacts, target } from '../domain/auditFacts';
 import { ownedBy } from '../domain/ownership';
 import { requireFreeName } from '../domain/requireFreeName';
 import { changeAsAdmin } from './change';
+import { requireUnusedIds } from './requireUnusedIds';
 
 export function saveGroup(
     parts: ServerParts,
     caller: Caller,
     { groupId, ...form }: CallInput<'saveGroup'>,
 ): Promise<void> {
-    const { groups } = parts.db;
-    return changeAsAdmin(parts, caller, async ({ transaction, company, log }) => {
+    const { groups, users } = parts.db;
+    return changeAsAdmin(parts, caller, async (change) => {
+        const { transaction, company, log } = change;
         const stored = (await transaction.get(groups.doc(groupId))).data();
         const group = { ...form, id: groupId, companyId: company.id };
         const changed = differences(stored ? groupFacts(ownedBy(company, stored)) : {}, groupFacts(group));
         if (!changed) return;
+        if (!stored) await requireUnusedIds(change, [groupId], users);
         if (group.name !== stored?.name) {
             const { docs } = await transaction.get(groups.where('companyId', '==', company.id));
             const existing = docs.map((other) => other.data());

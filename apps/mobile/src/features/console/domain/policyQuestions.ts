@@ -1,0 +1,54 @@
+import type { Policy } from '@stowgate/shared';
+
+import type { IconName } from '../../../components/Icon';
+
+export interface PolicyQuestion {
+    icon: IconName;
+    title: string;
+    consequence: string;
+    confirmLabel: string;
+}
+
+const QUESTIONS: [applies: (change: Partial<Policy>) => boolean, PolicyQuestion][] = [
+    [
+        ({ deviceMode }) => deviceMode === 'approval',
+        {
+            icon: 'cellphone-lock',
+            title: 'Require approval of new devices?',
+            consequence: 'Devices that are already in use keep working. Any other must wait for an admin.',
+            confirmLabel: 'Require approval',
+        },
+    ],
+    [
+        ({ deviceMode }) => deviceMode === 'open',
+        {
+            icon: 'cellphone-check',
+            title: 'Let new devices in without approval?',
+            consequence: 'Devices that are waiting get in too. Rejected and revoked ones stay out.',
+            confirmLabel: 'Let them in',
+        },
+    ],
+    [
+        ({ networkEnforce }) => networkEnforce === true,
+        {
+            icon: 'security-network',
+            title: 'Enforce registered networks?',
+            consequence: 'Anyone outside your sites is refused, even if signed in already. Links still work anywhere.',
+            confirmLabel: 'Enforce',
+        },
+    ],
+    [
+        ({ networkEnforce }) => networkEnforce === false,
+        {
+            icon: 'earth',
+            title: 'Allow every network?',
+            consequence: 'People can sign in from anywhere. Your sites are kept, and still name networks in the logs.',
+            confirmLabel: 'Allow all',
+        },
+    ],
+];
+
+/** A change to who can get in is never made by one stray tap. */
+export function questionAbout(change: Partial<Policy>): PolicyQuestion | null {
+    return QUESTIONS.find(([applies]) => applies(change))?.[1] ?? null;
+}

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+
+import { useParams } from '../../../app/navigation/hooks';
+import { GroupForm } from '../components/GroupForm';
+import { Loaded } from '../components/Loaded';
+import { SharedFolderForm } from '../components/SharedFolderForm';
+import { SiteForm } from '../components/SiteForm';
+import { UserDetail } from '../components/UserDetail';
+import { UserForm } from '../components/UserForm';
+import { itemOf, useGroups, useSharedFolders, useSites, useUsers } from '../hooks/companyLists';
+
+// Each item is taken from its list, which is already live and cached, so it opens at once and offline too.
+
+export function UserDetailPage(): ReactElement {
+    const source = itemOf(useUsers(), useParams<'UserDetail'>().userId);
+    return <Loaded title="User" source={source} render={(user) => <UserDetail user={user} />} />;
+}
+
+export function EditUserPage(): ReactElement {
+    const source = itemOf(useUsers(), useParams<'EditUser'>().userId);
+    return <Loaded title="User" source={source} render={(user) => <UserForm user={user} />} />;
+}
+
+export function EditGroupPage(): ReactElement {
+    const source = itemOf(useGroups(), useParams<'EditGroup'>().groupId);
+    return <Loaded title="Group" source={source} render={(group) => <GroupForm group={group} />} />;
+}
+
+export function EditSharedFolderPage(): ReactElement {
+    const source = itemOf(useSharedFolders(), useParams<'EditSharedFolder'>().folderId);
+    return <Loaded title="Shared folder" source={source} render={(folder) => <SharedFolderForm folder={folder} />} />;
+}
+
+export function EditSitePage(): ReactElement {
+    const source = itemOf(useSites(), useParams<'EditSite'>().siteId);
+    return <Loaded title="Site" source={source} render={(site) => <SiteForm site={site} />} />;
+}
+
+export const NewUserPage = (): ReactElement => <UserForm user={null} />;
+export const NewGroupPage = (): ReactElement => <GroupForm group={null} />;
+export const NewSharedFolderPage = (): ReactElement => <SharedFolderForm folder={null} />;
+export const NewSitePage = (): ReactElement => <SiteForm site={null} />;
