@@ -1,4 +1,4 @@
-import { z } from 'zod';
+// The link page's script includes this file, so it must not import the schema library.
 
 /** Each code with its HTTP status and the sentence that users see when nothing more exact is known. */
 const REFUSALS = {
@@ -35,17 +35,17 @@ const REFUSALS = {
 } as const;
 
 export type RefusalCode = keyof typeof REFUSALS;
+export const REFUSAL_CODES = Object.keys(REFUSALS) as RefusalCode[];
 export type RefusalStatus = (typeof REFUSALS)[RefusalCode][0];
 
-export const refusalDetailsSchema = z.object({
-    code: z.enum(Object.keys(REFUSALS) as RefusalCode[]),
-    message: z.string(),
+export interface RefusalDetails {
+    code: RefusalCode;
+    message: string;
     /** The dotted path of the input at fault, so that a form can show the message beside it. */
-    field: z.string().optional(),
+    field?: string;
     /** What a client needs in order to go on, such as a pending device's state. */
-    facts: z.record(z.string(), z.union([z.string(), z.number(), z.boolean()])).optional(),
-});
-export type RefusalDetails = z.output<typeof refusalDetailsSchema>;
+    facts?: Record<string, string | number | boolean>;
+}
 
 /** An expected failure, with a message fit to show. Server and clients throw the same class. */
 export class Refusal extends Error {
@@ -72,13 +72,4 @@ export class Refusal extends Error {
 
 export function isRefusal(error: unknown, ...codes: RefusalCode[]): error is Refusal {
     return error instanceof Refusal && (codes.length === 0 || codes.includes(error.code));
-}
-
-/** Parses outside input, and refuses with the first fault and the field that holds it. */
-export function parseOrRefuse<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
-    const result = schema.safeParse(input);
-    if (result.success) return result.data;
-    const [issue] = result.error.issues;
-    const field = issue?.path.join('.');
-    throw new Refusal('invalid', issue?.message, field ? { field } : {});
 }

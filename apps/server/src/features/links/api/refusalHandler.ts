@@ -32,8 +32,6 @@ export function refusalHandler({ settings }: ServerParts): ErrorRequestHandler {
 
 function asLinkRefusal(error: unknown): LinkRefusal {
     if (error instanceof LinkRefusal) return error;
-    // Express throws this for an address with a broken escape.
-    if (error instanceof URIError) return new LinkRefusal('unknown');
     if (isRefusal(error, 'not_found')) return new LinkRefusal('stopped');
     return new LinkRefusal(refusalFor(error, 'links').code === 'damaged' ? 'damaged' : 'unavailable');
 }
