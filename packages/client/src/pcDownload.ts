@@ -1,7 +1,8 @@
-import { CHUNK_BYTES, isRefusal, Refusal } from '@stowgate/shared';
+import { isRefusal, Refusal } from '@stowgate/shared';
 
 import type { Client } from './client';
 import type { DownloadSink, RelayBlob, TransferControl, TransferEngine } from './transfers';
+import { locally } from './transfers/failures';
 
 export interface PcFile {
     /** Chosen by the caller. Every try under one id is one row in the log. */
@@ -25,8 +26,7 @@ export async function downloadFromPc(
     let blob = await client.call('requestPcFile', file);
     const { sizeBytes, contentId } = blob;
     try {
-        const heldBytes = await sink.open({ sizeBytes, storageRef: contentId });
-        const offset = heldBytes - (heldBytes % CHUNK_BYTES);
+        const offset = await locally(() => sink.open({ sizeBytes, storageRef: contentId }));
         if (offset > 0) {
             await end(blob);
             try {

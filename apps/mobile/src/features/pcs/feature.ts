@@ -1,3 +1,17 @@
-import type { Feature } from '../../app/feature';
+import { forStaff, type Feature } from '../../app/feature';
+import { PcFolderPage } from './pages/PcFolderPage';
+import { PcsPage } from './pages/PcsPage';
 
-export const pcsFeature: Feature = {};
+declare global {
+    interface ScreenParams {
+        /** Without a folder, the PC's drives. */
+        PcFolder: { deviceId: string; folder?: string };
+    }
+}
+
+export const pcsFeature: Feature = {
+    tabs: [{ name: 'PCs', title: 'PCs', icon: 'monitor', path: 'pcs', component: PcsPage, allowed: forStaff }],
+    screens: [
+        { name: 'PcFolder', title: 'Remote PC', path: 'pcs/:deviceId', component: PcFolderPage, allowed: forStaff },
+    ],
+};

@@ -1,0 +1,58 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import type { Client } from '@stowgate/client';
+import { isRefusal, Refusal, type RefusalCode } from '@stowgate/shared';
+
+import { printNote } from '../terminal/output';
+import { connectSignedIn } from './connection';
+
+const RECONNECT_AFTER_MS = 12_000;
+const GOODBYE_WITHIN_MS = 3_000;
+
+/** A laptop that has left the office network may come back to it, so that refusal passes too. */
+export const PASSING_FAULTS: RefusalCode[] = ['unreachable', 'timeout', 'busy', 'store_unavailable', 'network_denied'];
+
+type LastingWork = (client: Client, ended: AbortSignal) => Promise<void>;
+
+/**
+ * Runs `work` until the process is told to stop, on a new connection after each passing fault. Any other fault, and
+ * the end of the session, end it for good. `work` winds up when its signal says that its connection is over.
+ */
+export async function stayConnected(work: LastingWork): Promise<void> {
+    const stop = new AbortController();
+    const overdue = new Promise<void>((resolve) => {
+        for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.once(signal, () => stop.abort());
+        stop.signal.addEventListener('abort', () => setTimeout(resolve, GOODBYE_WITHIN_MS));
+    });
+    await Promise.race([reconnectUntil(stop.signal, work), overdue]);
+}
+
+async function reconnectUntil(stopped: AbortSignal, work: LastingWork): Promise<void> {
+    while (!stopped.aborted) {
+        try {
+            await onOneConnection(stopped, work);
+        } catch (error) {
+            if (stopped.aborted) return;
+            if (!isRefusal(error, 'internal', ...PASSING_FAULTS)) throw error;
+            printNote(`Trying again shortly: ${error.message}`);
+            await sleep(RECONNECT_AFTER_MS, undefined, { signal: stopped }).catch(() => undefined);
+        }
+    }
+}
+
+async function onOneConnection(stopped: AbortSignal, work: LastingWork): Promise<void> {
+    const client = await connectSignedIn();
+    const over = new AbortController();
+    const sessionEnded = new Promise<never>((_resolve, reject) =>
+        client.session.subscribe((session) => {
+            if (session.phase !== 'signedOut') return;
+            reject(session.reason ?? new Refusal('signed_out', 'This PC was signed out'));
+        }),
+    );
+    try {
+        await Promise.race([sessionEnded, work(client, AbortSignal.any([stopped, over.signal]))]);
+    } finally {
+        over.abort();
+        await client.close();
+    }
+}
