@@ -10,7 +10,7 @@ import {
 import { z } from 'zod';
 
 import type { Client } from '../client';
-import { createStallWatch, type RequestWatch } from './stallWatch';
+import { createStallWatch } from './stallWatch';
 import type { TransferPlatform } from './types';
 
 /** Room for a reply's JSON: a full batch of refusals, or the digests of the largest file. */
@@ -26,6 +26,8 @@ export interface BlobRequest {
     json?: object;
     bytes?: Uint8Array;
     signal?: AbortSignal;
+    /** Told how much of the reply has come so far. */
+    onReceived?: (bytes: number) => void;
 }
 
 /** One try at a request to the `blobs` function. */
@@ -47,6 +49,7 @@ export function createBlobRequests(client: Client, platform: TransferPlatform): 
     const watchRequest = createStallWatch(connectivity);
 
     function exchange(request: BlobRequest, idToken: string, expectedBytes: number): Promise<Reply> {
+        throwIfStopped(request.signal);
         const { method, path, json, bytes } = request;
         const headers = {
             ...request.headers,
@@ -64,7 +67,11 @@ export function createBlobRequests(client: Client, platform: TransferPlatform): 
                 const init = { method, headers, body, cache: 'no-store', signal: own.signal } as const;
                 const response = await send(`${client.config.blobsUrl}${path}`, init);
                 watch.heard();
-                return { status: response.status, body: await bodyOf(response, expectedBytes, watch) };
+                const received = await bodyOf(response, expectedBytes, (length) => {
+                    watch.heard();
+                    request.onReceived?.(length);
+                });
+                return { status: response.status, body: received };
             } catch {
                 throwIfStopped(request.signal);
                 await unlessStopped(connectivity.check(), request.signal);
@@ -109,7 +116,11 @@ export function createBlobRequests(client: Client, platform: TransferPlatform): 
 }
 
 /** Reads straight into one buffer. What does not fit there is no reply of ours, and is left unread. */
-async function bodyOf(response: Response, expectedBytes: number, watch: RequestWatch): Promise<Uint8Array> {
+async function bodyOf(
+    response: Response,
+    expectedBytes: number,
+    onGrowth: (length: number) => void,
+): Promise<Uint8Array> {
     if (!response.body) return new Uint8Array(await response.arrayBuffer());
     const reader = response.body.getReader();
     const body = new Uint8Array(expectedBytes + REPLY_TEXT_BYTES);
@@ -121,7 +132,7 @@ async function bodyOf(response: Response, expectedBytes: number, watch: RequestW
         }
         body.set(piece.value, length);
         length += piece.value.length;
-        watch.heard();
+        onGrowth(length);
     }
     return body.subarray(0, length);
 }

@@ -42,7 +42,7 @@ export interface HttpBlobStore extends BlobStore {
     send(chunk: OutgoingChunk, signal?: AbortSignal): Promise<void>;
     sendMany(chunks: OutgoingChunk[], signal?: AbortSignal): Promise<(object | RefusedItem)[]>;
     /** With the digest that the server states, for the caller to check. */
-    receive(wanted: WantedRange, signal?: AbortSignal): Promise<Chunk>;
+    receive(wanted: WantedRange, signal?: AbortSignal, onReceived?: (bytes: number) => void): Promise<Chunk>;
     receiveMany(wanted: WantedRange[], signal?: AbortSignal): Promise<(Chunk | RefusedItem)[]>;
 }
 
@@ -103,13 +103,13 @@ export function createHttpBlobStore(client: Client, platform: TransferPlatform):
             return (await requests.forResult(request, sentManySchema)).results;
         },
 
-        async receive(wanted, signal) {
+        async receive(wanted, signal, onReceived) {
             const headers = {
                 [BLOB_HEADERS.ref]: wanted.ref,
                 [BLOB_HEADERS.start]: `${wanted.start}`,
                 [BLOB_HEADERS.end]: `${wanted.end}`,
             };
-            const request = { method: 'GET', path: BLOB_PATHS.chunk, headers, signal } as const;
+            const request = { method: 'GET', path: BLOB_PATHS.chunk, headers, signal, onReceived } as const;
             return acceptedResult(chunksIn(await requests.forParcel(request, rangeLength(wanted)))[0]);
         },
 

@@ -4,7 +4,6 @@ import {
     chunkRange,
     forEachChunk,
     rangeLength,
-    Refusal,
     unlessStopped,
     type Chunk,
 } from '@stowgate/shared';

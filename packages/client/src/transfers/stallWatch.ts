@@ -11,7 +11,7 @@ const SLOWEST_MS_PER_BYTE = 0.43;
 const SLOWDOWN_ALLOWED = 10;
 const MEASURABLE_BYTES = 1_000_000;
 
-export interface RequestWatch {
+interface RequestWatch {
     /** The reply has begun, or more of it has come. */
     heard(): void;
     end(): void;

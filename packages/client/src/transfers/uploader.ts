@@ -28,7 +28,10 @@ export function createUploader(line: Line, send: Sender): Uploader {
             return { fileId: begun.fileId, name: begun.name };
         }
         const digests = await send({ uploadId, content, isResumed: begun.state === 'resumed' }, run);
-        return complete({ uploadId, checksum: await content.checksum(digests) }, run.signal);
+        return complete({ uploadId, checksum: await content.checksum(digests) }, run.signal).catch((error: unknown) => {
+            // Cancelled from another device while it ran: that is neither a pause nor a reason to start again.
+            throw isRefusal(error, 'cancelled') ? new Refusal('not_found', error.message) : error;
+        });
     }
 
     return async (target, open, run) => {
@@ -38,11 +41,14 @@ export function createUploader(line: Line, send: Sender): Uploader {
             try {
                 return await attempt({ ...target, uploadId }, content, run);
             } catch (error) {
-                // The server calls an id `cancelled` once it has dropped what was stored under it.
-                if (!isRefusal(error, 'source_changed', 'cancelled')) throw error;
+                // An earlier try completed it meanwhile, and asking again gives the file that it became.
+                if (isRefusal(error, 'conflict') && starts < MAX_STARTS) continue;
+                // In each of these cases, what is stored under this id is of no more use.
+                if (!isRefusal(error, 'source_changed', 'cancelled', 'damaged')) throw error;
                 await line.retry(() => line.store.remove(uploadId), run.signal);
                 uploadId = platform.randomId();
                 target.onRestart?.(uploadId);
+                if (error.code === 'damaged') throw error;
                 if (starts === MAX_STARTS) {
                     throw new Refusal('source_changed', 'The file keeps changing. Try again once it has been saved');
                 }

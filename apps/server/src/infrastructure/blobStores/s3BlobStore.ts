@@ -41,6 +41,7 @@ export function createS3Client({ endpoint, region, accessKeyId, secretAccessKey 
         // Waiting for "100 Continue" would add a round trip to every chunk.
         expectContinueHeader: false,
         requestHandler: {
+            connectionTimeout: SILENCE_LIMIT_MS,
             socketTimeout: SILENCE_LIMIT_MS,
             httpAgent: { maxSockets: MAX_SOCKETS },
             httpsAgent: { maxSockets: MAX_SOCKETS },

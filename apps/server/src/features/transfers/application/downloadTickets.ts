@@ -1,11 +1,11 @@
-import { idSchema, Refusal } from '@stowgate/shared';
+import { idSchema } from '@stowgate/shared';
 import { z } from 'zod';
 
 import type { Caller } from '../../../api/caller';
 import type { ServerParts } from '../../../parts';
 
 const ticketSchema = z.object({ fileId: idSchema, storageRef: idSchema });
-export type Ticket = z.output<typeof ticketSchema>;
+type Ticket = z.output<typeof ticketSchema>;
 
 /** Sealed rather than stored, so that a download costs one write: its row in the log. */
 export function issueTicket({ keys }: ServerParts, caller: Caller, ticket: Ticket): string {
