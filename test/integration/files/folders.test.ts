@@ -180,6 +180,13 @@ describe('Trash', () => {
         ]);
     });
 
+    test('what was deleted in one call with its folder is restored into it', async () => {
+        const folderId = await top('Together');
+        const items = [fileRef(await put(folderId, 'inside.txt')), folderRef(folderId)];
+        await trashEntries(ann, items);
+        expect(await restoreEntries(ann, items)).toMatchObject([{ folderId }, { folderId: ann.myBoxId }]);
+    });
+
     test(
         'a tree leaves the quota exact when deleted and restored, also when interrupted',
         { timeout: 900_000 },

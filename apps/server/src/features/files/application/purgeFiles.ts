@@ -3,6 +3,9 @@ import type { StoredFile } from '@stowgate/shared';
 import type { Change } from '../infrastructure/change';
 import { loadVersions, revisedIds } from './versions';
 
+/** With ten versions each, and the index entries of all, this many stay well within Firestore's 10 MiB a commit. */
+export const PURGES_A_COMMIT = 100;
+
 /** Deletes files whose space has been given back, with their versions and every content that a link still kept. */
 export async function purgeFiles(change: Change, files: StoredFile[]): Promise<void> {
     const { db } = change;

@@ -1,8 +1,6 @@
-import { MAX_BATCH_ITEMS } from '@stowgate/shared';
-
 import { isFile, type Entry } from '../domain/entry';
 import type { Change } from '../infrastructure/change';
-import { purgeFiles } from './purgeFiles';
+import { purgeFiles, PURGES_A_COMMIT } from './purgeFiles';
 import { entriesIn } from './standing';
 import { doomFolder } from './trashJobs';
 
@@ -19,7 +17,7 @@ export async function purgeTrashed(change: Change, entries: Entry[]): Promise<vo
 export async function purgeDeletedUpTo(change: Change, moment: Date, rootId?: string): Promise<Entry[]> {
     const pages = (['files', 'folders'] as const).map((list) => {
         const deleted = entriesIn(change.db, list).where('deletedAt', '<=', moment).orderBy('deletedAt', 'desc');
-        return change.query((rootId ? deleted.where('rootId', '==', rootId) : deleted).limit(MAX_BATCH_ITEMS));
+        return change.query((rootId ? deleted.where('rootId', '==', rootId) : deleted).limit(PURGES_A_COMMIT));
     });
     const entries = (await Promise.all(pages)).flat();
     await purgeTrashed(change, entries);

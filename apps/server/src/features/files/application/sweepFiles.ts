@@ -24,7 +24,7 @@ export async function sweepFiles({ db, clock }: ServerParts): Promise<void> {
         const cutoff = new Date(clock.now().getTime() - days * DAY_MS);
         await workUntil(deadlineFrom(clock, CHORE_MS), async () => {
             const cleared = await commitChange(db, (change) => chore(change, cutoff));
-            return cleared.length < MAX_BATCH_ITEMS;
+            return cleared.length === 0;
         });
     }
     await settleJobs(db, deadlineFrom(clock, CHORE_MS));

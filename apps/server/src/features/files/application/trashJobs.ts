@@ -8,12 +8,12 @@ import { isFile, type Entry } from '../domain/entry';
 import { commitChange, type Change } from '../infrastructure/change';
 import { MAX_IN_VALUES } from '../infrastructure/reading';
 import { releaseName } from './nameClaims';
-import { purgeFiles } from './purgeFiles';
+import { purgeFiles, PURGES_A_COMMIT } from './purgeFiles';
 import { entriesIn } from './standing';
 import { charge } from './usage';
 
 /** Releasing only reads its entries, while purging makes several writes for each. */
-const ENTRIES_A_COMMIT = { release: 1000, purge: MAX_BATCH_ITEMS };
+const ENTRIES_A_COMMIT = { release: 1000, purge: PURGES_A_COMMIT };
 const QUERIES_A_COMMIT = 10;
 const JOBS_AT_ONCE = 8;
 

@@ -17,10 +17,9 @@ export const MAX_IN_VALUES = 30;
 export class Reading {
     protected readonly documents = new Map<string, object | undefined>();
     protected readonly updateTimes = new Map<string, Timestamp>();
-    private readonly loader = new DataLoader(
-        async (refs: readonly DocumentReference[]) => this.remember(await this.db.firestore.getAll(...refs)),
-        { cacheKeyFn: ({ path }) => path },
-    );
+    private readonly loader = new DataLoader((refs: readonly DocumentReference[]) => this.fetch(refs), {
+        cacheKeyFn: ({ path }) => path,
+    });
 
     constructor(readonly db: Database) {}
 
@@ -28,9 +27,10 @@ export class Reading {
         await Promise.all(refs.filter((ref) => !this.knows(ref)).map((ref) => this.loader.load(ref)));
     }
 
-    async get<Stored extends object>(ref: Ref<Stored>): Promise<Stored | undefined> {
-        await this.load([ref]);
-        return this.peek(ref);
+    get<Stored extends object>(ref: Ref<Stored>): Promise<Stored | undefined> {
+        return this.knows(ref)
+            ? Promise.resolve(this.peek(ref))
+            : (this.loader.load(ref) as Promise<Stored | undefined>);
     }
 
     async query<Stored extends object>(query: Query<Stored, Stored>): Promise<Stored[]> {
@@ -67,12 +67,16 @@ export class Reading {
         );
     }
 
-    private remember(snapshots: DocumentSnapshot[]): DocumentSnapshot[] {
+    private async fetch(refs: readonly DocumentReference[]): Promise<(object | undefined)[]> {
+        this.remember(await this.db.firestore.getAll(...refs));
+        return refs.map(({ path }) => this.documents.get(path));
+    }
+
+    private remember(snapshots: DocumentSnapshot[]): void {
         for (const snapshot of snapshots) {
             if (this.knows(snapshot.ref)) continue;
             this.documents.set(snapshot.ref.path, snapshot.data());
             if (snapshot.updateTime) this.updateTimes.set(snapshot.ref.path, snapshot.updateTime);
         }
-        return snapshots;
     }
 }
