@@ -4,6 +4,7 @@ import { Controller } from 'react-hook-form';
 
 import { DateField } from '../../../components/DateField';
 import { FormSegmented, FormSelect, FormText } from '../../../components/FormFields';
+import { Notice } from '../../../components/Notice';
 import { Section } from '../../../components/Section';
 import { Words } from '../../../components/Words';
 import { choicesOf } from '../domain/choices';
@@ -46,6 +47,7 @@ export function UserForm({ user }: { user: User | null }): ReactElement {
             </Section>
             <Section title="Role and rights">
                 <FormSegmented control={control} name="role" label="Role" choices={choicesOf(ROLE_LABELS)} />
+                <Notice tone="danger" message={form.formState.errors.role?.message} />
                 <Words size="label" color="secondary">
                     {ROLE_MEANINGS[role]}
                 </Words>
