@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, radius, space, type Tone } from '../styles/tokens';
 import { Icon, IconTile, type IconName } from './Icon';
+import { Row } from './Row';
 import { Tappable } from './Tappable';
 import { Words } from './Words';
 
@@ -13,6 +14,8 @@ export interface ListRowProps {
     tone?: Tone;
     /** Pills or a figure at the end of the row. Nothing here may be pressable. */
     status?: ReactNode;
+    /** A pill on the title's line, which leaves the detail the row's whole width. */
+    badge?: ReactNode;
     /** More lines under the detail, such as a progress bar. */
     children?: ReactNode;
     /** Buttons beside the row, outside its own target. */
@@ -26,7 +29,7 @@ export interface ListRowProps {
 }
 
 export function ListRow(props: ListRowProps): ReactElement {
-    const { title, detail, icon, tone, status, children, actions, chevron, checked, ...press } = props;
+    const { title, detail, icon, tone, status, badge, children, actions, chevron, checked, ...press } = props;
     const content = (
         <>
             {checked !== undefined && (
@@ -34,11 +37,14 @@ export function ListRow(props: ListRowProps): ReactElement {
             )}
             {icon && <IconTile name={icon} tone={tone} />}
             <View style={styles.words}>
-                <Words bold numberOfLines={1} ellipsizeMode="middle" style={styles.title}>
-                    {title}
-                </Words>
+                <Row>
+                    <Words bold numberOfLines={1} ellipsizeMode="middle" style={styles.title}>
+                        {title}
+                    </Words>
+                    {badge}
+                </Row>
                 {detail !== undefined && (
-                    <Words size="caption" color="secondary" numberOfLines={2}>
+                    <Words size="caption" color="secondary" numberOfLines={3}>
                         {detail}
                     </Words>
                 )}
@@ -80,5 +86,5 @@ const styles = StyleSheet.create({
         borderRadius: radius.md,
     },
     words: { flex: 1, minWidth: 0 },
-    title: { lineHeight: 21 },
+    title: { flex: 1, lineHeight: 21 },
 });

@@ -1,10 +1,11 @@
 import { z } from 'zod';
 
-const appSettingsSchema = z.object({
-    serverUrl: z.url("Set EXPO_PUBLIC_SERVER_URL to the address of the server's api function, and build again"),
+export const appSettingsSchema = z.object({
+    serverUrl: z.url('This build has no server. Set EXPO_PUBLIC_SERVER_URL to its address, and build again'),
 });
 export type AppSettings = z.output<typeof appSettingsSchema>;
 
+/** Checked when the app connects, where a fault can be shown on the screen. */
 export function readAppSettings(): AppSettings {
-    return appSettingsSchema.parse({ serverUrl: process.env.EXPO_PUBLIC_SERVER_URL as unknown });
+    return { serverUrl: String(process.env.EXPO_PUBLIC_SERVER_URL) };
 }

@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { connect, type Client } from '@stowgate/client';
-import { clientConfigSchema, type DeviceIdentity } from '@stowgate/shared';
+import { clientConfigSchema, parseOrRefuse, type DeviceIdentity } from '@stowgate/shared';
 import { addNetworkStateListener } from 'expo-network';
 
-import type { AppSettings } from '../config/appSettings';
+import { appSettingsSchema, type AppSettings } from '../config/appSettings';
 import { deviceIdentity } from './deviceIdentity';
 import { createListCache, type ListCache } from './listCache';
 import { listStorage } from './listStorage';
@@ -17,13 +17,13 @@ export interface AppServices {
     listCache: ListCache;
 }
 
-export function createAppServices({ serverUrl }: AppSettings): AppServices {
+export function createAppServices(settings: AppSettings): AppServices {
     let connecting: Promise<Client> | undefined;
     return {
         deviceIdentity,
         listCache: createListCache(listStorage),
         connect: () =>
-            (connecting ??= connectRemembering(serverUrl).catch((error: unknown) => {
+            (connecting ??= connectRemembering(settings).catch((error: unknown) => {
                 connecting = undefined;
                 throw error;
             })),
@@ -31,7 +31,8 @@ export function createAppServices({ serverUrl }: AppSettings): AppServices {
 }
 
 /** Starts from the server's settings as last seen, so that a cold start needs no network. */
-async function connectRemembering(serverUrl: string): Promise<Client> {
+async function connectRemembering(settings: AppSettings): Promise<Client> {
+    const { serverUrl } = parseOrRefuse(appSettingsSchema, settings);
     const key = `config:${serverUrl}`;
     const knownConfig = clientConfigSchema.safeParse(JSON.parse((await AsyncStorage.getItem(key)) ?? 'null')).data;
     const client = await connect({ serverUrl, knownConfig, persistence: tokenPersistence });

@@ -1,3 +1,20 @@
-import type { Feature } from '../../app/feature';
+import { forAdmins, type Feature } from '../../app/feature';
+import { ImportUsersPage } from './pages/ImportUsersPage';
 
-export const userImportFeature: Feature = {};
+declare global {
+    interface ScreenParams {
+        ImportUsers: undefined;
+    }
+}
+
+export const userImportFeature: Feature = {
+    screens: [
+        {
+            name: 'ImportUsers',
+            title: 'Import users',
+            path: 'console/import',
+            component: ImportUsersPage,
+            allowed: forAdmins,
+        },
+    ],
+};

@@ -1,0 +1,41 @@
+import type { Folder, User } from '@stowgate/shared';
+
+import { useLiveDocument } from '../../../app/state/liveData';
+import type { LiveRows } from '../../../app/state/liveRows';
+import { combined, useCompanyRows, useGroups, useSharedFolders, useUsers } from '../../console/hooks/companyLists';
+import { reachOf, type Reach } from '../domain/reach';
+
+export function useFoldersReachedBy(userId: string): { user: User | undefined; source: LiveRows<Folder & Reach> } {
+    const { document: user, error, retry } = useLiveDocument('users', userId);
+    const grants = useCompanyRows('folderAccess', [
+        ['principalId', 'in', user?.groupId ? [userId, user.groupId] : [userId]],
+    ]);
+    const groups = useGroups();
+    const folders = useSharedFolders();
+    const reached = folders.rows?.flatMap((folder) => {
+        const ofFolder = grants.rows?.filter(({ folderId }) => folderId === folder.id) ?? [];
+        const reach = user && reachOf(user, ofFolder, groups.rows ?? []);
+        return reach ? { ...folder, ...reach } : [];
+    });
+    const rows = user && grants.rows && groups.rows && reached;
+    return {
+        user: user ?? undefined,
+        source: combined([grants, groups, folders, { rows: null, error, retry }], rows ?? null),
+    };
+}
+
+export function useUsersReaching(folderId: string): { folder: Folder | undefined; source: LiveRows<User & Reach> } {
+    const { document: folder, error, retry } = useLiveDocument('folders', folderId);
+    const grants = useCompanyRows('folderAccess', [['folderId', '==', folderId]]);
+    const groups = useGroups();
+    const users = useUsers();
+    const reaching = users.rows?.flatMap((user) => {
+        const reach = reachOf(user, grants.rows ?? [], groups.rows ?? []);
+        return reach ? { ...user, ...reach } : [];
+    });
+    const rows = folder && grants.rows && groups.rows && reaching;
+    return {
+        folder: folder ?? undefined,
+        source: combined([grants, groups, users, { rows: null, error, retry }], rows ?? null),
+    };
+}
