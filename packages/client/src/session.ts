@@ -1,6 +1,6 @@
 import { isRefusal, Refusal, sessionClaimsSchema, sessionEndRefusal, type SessionClaims } from '@stowgate/shared';
 import { FirebaseError } from 'firebase/app';
-import { onAuthStateChanged, signInWithCustomToken, signOut, type Auth } from 'firebase/auth';
+import { onAuthStateChanged, signInWithCustomToken, signOut, type Auth, type User } from 'firebase/auth';
 
 import type { Connectivity } from './connectivity';
 import { createObservable, type Observable } from './observable';
@@ -34,12 +34,13 @@ export function createSession(auth: Auth, connectivity: Connectivity): SessionCo
 
     const denials = createObservable(0);
 
-    // A browser's tabs share one stored sign-in, so each follows what the others do.
-    onAuthStateChanged(auth, (user) => {
+    function follow(user: User | null): void {
         const current = state.get();
         if (user?.uid === (current.phase === 'signedIn' ? current.userId : undefined)) return;
         state.set(user ? { phase: 'signedIn', userId: user.uid } : { phase: 'signedOut', reason: null });
-    });
+    }
+    // A browser's tabs share one stored sign-in, so each follows what the others do.
+    onAuthStateChanged(auth, follow);
 
     async function end(reason: Refusal | null): Promise<void> {
         const current = state.get();
@@ -88,7 +89,7 @@ export function createSession(auth: Auth, connectivity: Connectivity): SessionCo
         denials,
         async begin(customToken) {
             const { user } = await signInWithCustomToken(auth, customToken).catch(refuseAuthError);
-            state.set({ phase: 'signedIn', userId: user.uid });
+            follow(user);
         },
         claims: () =>
             authorized(async () => sessionClaimsSchema.parse((await auth.currentUser?.getIdTokenResult())?.claims)),

@@ -50,10 +50,11 @@ function HomeTabs(): ReactElement {
 /** In a browser a covered screen would still take the keyboard's focus. */
 function FocusedOnly({ children }: PropsWithChildren): ReactElement {
     const covered = !useIsFocused() && Platform.OS === 'web';
-    return <View style={covered ? styles.gone : styles.fill}>{children}</View>;
+    return <View style={[styles.fill, covered && styles.hidden]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
     fill: { flex: 1 },
-    gone: { display: 'none' },
+    // Unlike `display: none`, this keeps a list's scroll position.
+    hidden: { visibility: 'hidden' },
 });
