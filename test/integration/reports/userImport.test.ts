@@ -57,6 +57,7 @@ test.each([
     ],
     ['UTF-16 with tabs', Buffer.from(`\uFEFF${CLEAN.replace(/,(?! )/g, '\t').replaceAll('\n', '\r\n')}`, 'utf16le')],
     ['decomposed accents', CLEAN.normalize('NFD')],
+    ['full-width digits and letters', CLEAN.replace(',1,,guest', ',１,,ｇｕｅｓｔ')],
     ['mixed line breaks', CLEAN.replace('\n', '\r\n')],
     [
         'semicolons, a title row, blank rows, and headings in other case and order',

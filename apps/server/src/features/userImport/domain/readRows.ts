@@ -30,7 +30,7 @@ function refuse(message: string): never {
 }
 
 function readQuota(typed: string): number {
-    const figure = typed.replace(/ ?GB$/i, '');
+    const figure = typed.normalize('NFKC').replace(/ ?GB$| (?=\d{3})/gi, '');
     if (/^[1-9]\d{0,2}[.,]\d{3}$/.test(figure))
         refuse(`"${typed}" could mean thousands or decimals. Write it like 1000 or 1.5`);
     return parseOrRefuse(quotaGbSchema, figure);
@@ -48,7 +48,7 @@ export function readRows(rows: SheetRow[], groups: Group[], timeZone: string): R
         quotaBytes: readQuota,
         groupId: (typed) => groupIds.get(nameKeyOf(typed)) ?? refuse(`There is no group "${typed}". Create it first`),
         role: (typed) =>
-            roleSchema.safeParse(typed.toLowerCase().replace('administrator', 'admin')).data ??
+            roleSchema.safeParse(typed.normalize('NFKC').toLowerCase().replace('administrator', 'admin')).data ??
             refuse(`"${typed}" is not user, admin or guest`),
         accessEndsAt: dayEndReader(
             rows.flatMap(({ cells }) => cells.accessEndsAt ?? []),
