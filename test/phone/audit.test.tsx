@@ -5,12 +5,6 @@ import { Platform } from 'react-native';
 import { newCompany, openAppAs, press } from './support/app';
 import { lastShared, offerDocuments } from './support/native/files';
 
-jest.mock('@react-native-community/datetimepicker', () => ({
-    __esModule: true,
-    default: jest.requireActual('react-native').View,
-    DateTimePickerAndroid: { open: jest.fn() },
-}));
-
 async function pickLastDay(day: Date) {
     jest.mocked(DateTimePickerAndroid.open).mockImplementation(({ onValueChange }) => onValueChange({}, day));
     await press('Last day: no date');

@@ -28,3 +28,8 @@ jest.mock('expo-crypto', () => {
 });
 // FlashList draws nothing until a native layout pass has measured it.
 jest.mock('@shopify/flash-list', () => ({ FlashList: jest.requireActual('react-native').FlatList }));
+jest.mock('@react-native-community/datetimepicker', () => ({
+    __esModule: true,
+    default: jest.requireActual('react-native').View,
+    DateTimePickerAndroid: { open: jest.fn() },
+}));

@@ -8,6 +8,7 @@ import { Row } from '../../../components/Row';
 import { Section } from '../../../components/Section';
 
 const SHOWN_AT_FIRST = 2;
+const SHOWN_PER_PRESS = 50;
 
 interface UploadsElsewhereProps {
     uploads: UnfinishedUpload[];
@@ -16,10 +17,10 @@ interface UploadsElsewhereProps {
 }
 
 export function UploadsElsewhere({ uploads, disabled, onCancel }: UploadsElsewhereProps): ReactElement {
-    const [showsAll, setShowsAll] = useState(false);
+    const [shown, setShown] = useState(SHOWN_AT_FIRST);
     return (
         <Section title="Unfinished elsewhere" flush>
-            {(showsAll ? uploads : uploads.slice(0, SHOWN_AT_FIRST)).map((upload) => (
+            {uploads.slice(0, shown).map((upload) => (
                 <ListRow
                     key={upload.uploadId}
                     {...fileKind(upload.name)}
@@ -41,12 +42,14 @@ export function UploadsElsewhere({ uploads, disabled, onCancel }: UploadsElsewhe
             ))}
             {uploads.length > SHOWN_AT_FIRST && (
                 <Row wrap>
-                    <Button
-                        label={showsAll ? 'Show fewer' : 'Show all'}
-                        kind="quiet"
-                        compact
-                        onPress={() => setShowsAll(!showsAll)}
-                    />
+                    {uploads.length > shown && (
+                        <Button
+                            label="Show more"
+                            kind="quiet"
+                            compact
+                            onPress={() => setShown(shown + SHOWN_PER_PRESS)}
+                        />
+                    )}
                     <Button
                         label={`Cancel ${countOf(uploads.length, 'upload')}`}
                         kind="quiet"

@@ -1,4 +1,5 @@
 import { inGroupsOf, MAX_BATCH_ITEMS, type UnfinishedUpload } from '@stowgate/shared';
+import { useState } from 'react';
 
 import { useClient } from '../../../app/state/services';
 import { useAnswer } from '../../../app/state/useAnswer';
@@ -15,15 +16,24 @@ export interface UnfinishedUploads {
 export function useUnfinishedUploads(): UnfinishedUploads {
     const client = useClient();
     const queue = useQueue();
-    const { answer, error, retry } = useAnswer('listUploads', {});
+    const [earlierPages, setEarlierPages] = useState<UnfinishedUpload[]>([]);
+    const { answer, error, retry } = useAnswer('listUploads', { after: earlierPages.at(-1)?.uploadId });
+    const listed = earlierPages.concat(answer?.uploads ?? []);
+    if (answer?.more) setEarlierPages(listed);
+
+    function refresh(): void {
+        setEarlierPages([]);
+        retry();
+    }
+
     return {
-        uploads: answer?.uploads.filter(({ uploadId }) => !queue.ownsUpload(uploadId)) ?? [],
+        uploads: listed.filter(({ uploadId }) => !queue.ownsUpload(uploadId)),
         failure: error?.message,
-        refresh: retry,
+        refresh,
         async cancel(uploads) {
             const all = uploads.map(({ uploadId }) => ({ uploadId }));
             for (const items of inGroupsOf(MAX_BATCH_ITEMS, all)) await client.call('cancelUpload', { items });
-            retry();
+            refresh();
         },
     };
 }
