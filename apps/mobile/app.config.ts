@@ -48,6 +48,7 @@ const config: ExpoConfig = {
         'expo-sqlite',
         '@react-native-community/datetimepicker',
         './plugins/withTransferService.cjs',
+        './plugins/withPrivateRecents.cjs',
     ],
 };
 

@@ -18,6 +18,12 @@ export function attemptsAt(stack: TestStack) {
         attempt,
         outcome: async (...args: Parameters<typeof attempt>) => (await attempt(...args)).outcome,
         rowsWhere,
+        /** How the rules answer a read with this token, with no client in between to renew a lease. */
+        async rulesStatus(idToken: string, path: string) {
+            const { firestoreUrl, projectId } = stack.settings;
+            const url = `${firestoreUrl}/v1/projects/${projectId}/databases/(default)/documents/${path}`;
+            return (await fetch(url, { headers: { authorization: `Bearer ${idToken}` } })).status;
+        },
         loginsOf: ({ id }) => rowsWhere('loginEvents', 'userId', id),
         devicesOf: ({ id }) => rowsWhere('devices', 'userId', id),
         actionsBy: async ({ id }) => (await rowsWhere('auditEvents', 'actorId', id)).map((row) => row.action),

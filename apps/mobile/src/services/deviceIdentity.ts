@@ -6,6 +6,9 @@ import { Platform } from 'react-native';
 
 const FINGERPRINT_KEY = 'fingerprint';
 
+// In this order, because each browser also names those that it grew from.
+const BROWSERS = { Edge: /Edg/, Opera: /OPR/, Firefox: /Firefox|FxiOS/, Chrome: /Chrome|CriOS/, Safari: /Safari/ };
+
 async function fingerprint(): Promise<string> {
     const known = await AsyncStorage.getItem(FINGERPRINT_KEY);
     if (known) return known;
@@ -14,14 +17,19 @@ async function fingerprint(): Promise<string> {
     return made;
 }
 
+function browserName(): string {
+    const [browser = 'Browser'] = Object.entries(BROWSERS).find(([, sign]) => sign.test(navigator.userAgent)) ?? [];
+    return Device.osName ? `${browser} on ${Device.osName}` : browser;
+}
+
 export async function deviceIdentity(): Promise<DeviceIdentity> {
     if (Platform.OS !== 'ios' && Platform.OS !== 'android') {
-        return { fingerprint: await fingerprint(), type: 'pc', name: `Browser on ${Device.osName ?? 'a computer'}` };
+        return { fingerprint: await fingerprint(), type: 'pc', name: browserName() };
     }
     return {
         fingerprint: await fingerprint(),
         type: Platform.OS,
-        name: Device.modelName ?? 'Phone',
+        name: Device.modelName || 'Phone',
         rooted: await Device.isRootedExperimentalAsync(),
     };
 }

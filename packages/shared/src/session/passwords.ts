@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { policySchema, type Policy } from '../company';
+import { Refusal } from '../core';
 
 const CHARACTER_CLASSES = [/\p{Ll}/u, /\p{Lu}/u, /\p{Nd}/u, /[^\p{Ll}\p{Lu}\p{Nd}]/u];
 
@@ -27,7 +28,11 @@ export function passwordRules(policy: Pick<Policy, 'pwMinLen' | 'pwClasses'>, pa
     return rules;
 }
 
+export function wrongCurrentPassword(): Refusal {
+    return new Refusal('bad_password', 'That is not your current password', { field: 'password' });
+}
+
 /** The rule that only the server can judge. The history count includes the current password. */
 export function historyRule({ pwHistory }: Pick<Policy, 'pwHistory'>): string {
-    return pwHistory > 1 ? `Different from the last ${pwHistory} passwords` : 'Different from the current password';
+    return pwHistory > 1 ? `Must differ from the last ${pwHistory} passwords` : 'Must differ from the current password';
 }

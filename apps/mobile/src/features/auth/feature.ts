@@ -1,3 +1,14 @@
 import type { Feature } from '../../app/feature';
+import { ChangePasswordPage } from './pages/ChangePasswordPage';
 
-export const authFeature: Feature = {};
+declare global {
+    interface ScreenParams {
+        ChangePassword: undefined;
+    }
+}
+
+export const authFeature: Feature = {
+    screens: [
+        { name: 'ChangePassword', title: 'Change Password', path: 'settings/password', component: ChangePasswordPage },
+    ],
+};

@@ -14,7 +14,7 @@ import { Pill } from '../../../components/Pill';
 import { HistoryPage } from '../components/HistoryPage';
 import { LabelFilter } from '../components/LabelFilter';
 import { RecordSheet } from '../components/RecordSheet';
-import { toneOfResult } from '../domain/tones';
+import { toneOfResult } from '../../auth/components/loginLook';
 import { useHistory } from '../hooks/useHistory';
 
 const RESULT_CHOICES = { failed: 'Any failure', ...LOGIN_RESULT_LABELS };

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
 
-import { holdBrowserActive } from '../services/browserActivity';
+import { holdBrowserActive } from '../services/idleHolds';
 
 /** Keeps a browser from signing out while `busy`. A phone only locks, which stops no work. */
 export function useIdleHold(busy: boolean): void {

@@ -4,6 +4,7 @@ import { renewLease } from '../application/renewLease';
 import { signedInDevices } from '../application/signedInDevices';
 import { signIn } from '../application/signIn';
 import { signOut, signOutDevice, signOutEverywhere } from '../application/signOut';
+import { whySessionEnded } from '../application/whySessionEnded';
 
 export const sessionHandlers = {
     signIn,
@@ -13,5 +14,6 @@ export const sessionHandlers = {
     signedInDevices,
     signOutDevice,
     signOutEverywhere,
+    whySessionEnded,
     renewLease,
 } satisfies Partial<Handlers>;

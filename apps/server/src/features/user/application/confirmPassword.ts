@@ -1,4 +1,4 @@
-import { Refusal, type Credential } from '@stowgate/shared';
+import { wrongCurrentPassword, type Credential } from '@stowgate/shared';
 import type { WriteBatch } from 'firebase-admin/firestore';
 
 import { requireAsSeen } from '../../../infrastructure/preconditions';
@@ -15,9 +15,7 @@ export async function confirmPassword(
     const seen = await db.credentials.doc(userId).get();
     const credential = seen.data();
     const verdict = await judgePassword(credential, typed);
-    if (!credential || verdict === 'wrong') {
-        throw new Refusal('bad_password', 'That is not your current password', { field: 'password' });
-    }
+    if (!credential || verdict === 'wrong') throw wrongCurrentPassword();
     requireAsSeen(batch, seen);
     return { credential, alreadyChanged: verdict === 'alreadyChanged' };
 }
