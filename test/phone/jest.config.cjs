@@ -8,6 +8,7 @@ const UNCOMPILED_PACKAGES = [
     '@shopify',
     'standard-navigation',
     'react-error-boundary',
+    'csv-stringify',
     'p-retry',
     'p-limit',
     'is-network-error',
