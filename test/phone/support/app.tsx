@@ -6,7 +6,11 @@ const { outside } = globalThis;
 const opened = [];
 
 afterEach(async () => {
-    for (const services of opened.splice(0)) await (await services.connect()).close();
+    for (const services of opened.splice(0)) {
+        const client = await services.connect();
+        await client.session.end(null);
+        await client.close();
+    }
 });
 
 /** A new company on this file's stack. */

@@ -12,12 +12,16 @@ import { TabBar } from './TabBar';
 const Stack = createStackNavigator<ParamList>();
 const Tabs = createBottomTabNavigator();
 
-const screenLayout = ({ children }: PropsWithChildren): ReactElement => <FocusedOnly>{children}</FocusedOnly>;
+const EVERY_NAVIGATOR = {
+    screenLayout: ({ children }: PropsWithChildren): ReactElement => <FocusedOnly>{children}</FocusedOnly>,
+    // Detaching is `display: none` in a browser, which loses a list's scroll position.
+    detachInactiveScreens: Platform.OS !== 'web',
+};
 
 export function RootStack(): ReactElement {
     const screens = useAllowed(SCREENS);
     return (
-        <Stack.Navigator screenLayout={screenLayout} screenOptions={{ headerShown: false, cardStyle: styles.fill }}>
+        <Stack.Navigator {...EVERY_NAVIGATOR} screenOptions={{ headerShown: false, cardStyle: styles.fill }}>
             <Stack.Screen name="Home" component={HomeTabs} />
             {screens.map(({ name, component, title }) => (
                 <Stack.Screen key={name} name={name} component={component} options={{ title }} />
@@ -31,8 +35,9 @@ function HomeTabs(): ReactElement {
     const tabs = useAllowed(TABS);
     return (
         <Tabs.Navigator
+            {...EVERY_NAVIGATOR}
             backBehavior="fullHistory"
-            screenLayout={screenLayout}
+
             screenOptions={{ headerShown: false }}
             tabBar={({ state, navigation }) =>
                 !isWide && (
@@ -55,6 +60,5 @@ function FocusedOnly({ children }: PropsWithChildren): ReactElement {
 
 const styles = StyleSheet.create({
     fill: { flex: 1 },
-    // Unlike `display: none`, this keeps a list's scroll position.
     hidden: { visibility: 'hidden' },
 });
