@@ -20,7 +20,7 @@ test('a phone fetches a file from its PC, and sees the PC go offline', async () 
     await press(/^Work/);
     await press('Download plan.txt');
     await press('Transfers: All finished');
-    await press(/^Share( plan.txt)?$/);
+    await press('Share plan.txt');
     await waitFor(() => expect(String(lastShared().content)).toBe('the plan'));
 
     await serving.stop('SIGTERM');

@@ -19,6 +19,7 @@ export function systemReason(error: unknown): string | undefined {
 /** The one place where an error becomes a sentence. */
 export function reasonOf(error: unknown): string {
     if (!(error instanceof Error)) return String(error);
+    if (hasErrorCode(error, 'ENOENT') && error.message.includes('\ufffd')) return 'its name is not valid Unicode';
     return error.name === 'ExitPromptError' ? 'Cancelled' : (systemReason(error) ?? error.message);
 }
 

@@ -1,30 +1,26 @@
-import { randomUUID, subtle } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import type { FileHandle } from 'node:fs/promises';
 
 import { createTransferEngine, type Client, type TransferEngine } from '@stowgate/client';
 import { Refusal } from '@stowgate/shared';
-import { Agent, fetch as undiciFetch, type RequestInit } from 'undici';
 
 import { systemReason } from '../app/errors';
+import { chunkFetch } from './chunkFetch';
 
 const CHUNKS_IN_FLIGHT = 4;
 
 export function engineFor(client: Client): TransferEngine {
-    // Node's own fetch gives up after five minutes, which a chunk may need on a slow line. The engine notices stalls.
-    const dispatcher = new Agent({ headersTimeout: 0, bodyTimeout: 0 });
-    const patientFetch = (url: string, init: RequestInit): Promise<unknown> =>
-        undiciFetch(url, { ...init, dispatcher });
     return createTransferEngine(client, {
         chunksInFlight: CHUNKS_IN_FLIGHT,
         randomId: randomUUID,
         sha256,
-        fetch: patientFetch as typeof fetch,
+        fetch: chunkFetch,
     });
 }
 
-/** Runs on Node's thread pool, beside the sending. */
-export async function sha256(bytes: Uint8Array): Promise<Uint8Array> {
-    return new Uint8Array(await subtle.digest('SHA-256', bytes));
+/** Not Web Crypto, which would first copy the chunk. */
+export function sha256(bytes: Uint8Array): Promise<Uint8Array> {
+    return Promise.resolve(createHash('sha256').update(bytes).digest());
 }
 
 /** Gives fewer bytes only where the file ends sooner. */

@@ -1,5 +1,14 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import type { Client } from '@stowgate/client';
-import { isRefusal, type FileQuestion, type PcAnswer, type RelayRequest } from '@stowgate/shared';
+import {
+    isRefusal,
+    PC_ANSWER_WITHIN_MS,
+    Refusal,
+    type FileQuestion,
+    type PcAnswer,
+    type RelayRequest,
+} from '@stowgate/shared';
 
 import { reasonOf } from '../../../app/errors';
 import { engineFor } from '../../../services/engine';
@@ -7,6 +16,8 @@ import { printNote } from '../../../terminal/output';
 import type { Drives } from './drives';
 import { createFolderPages } from './folderPages';
 import { openOfferedFile } from './offeredFile';
+
+const READ_WITHIN_MS = PC_ANSWER_WITHIN_MS - 3_000;
 
 /** Gives the function that answers one request. It never rejects: a fault belongs to that request alone. */
 export function createResponder(
@@ -46,11 +57,17 @@ export function createResponder(
     return async ({ id, question }) => {
         try {
             if (question.kind === 'file') return await sendFile(id, question);
-            const page = await pageOf(question).catch((error: unknown) => decline(id, error));
+            const page = await inTime(pageOf(question)).catch((error: unknown) => decline(id, error));
             await answer(id, { kind: 'list', ...page });
         } catch (error) {
             const reason = isRefusal(error, 'pc_offline') ? 'The download was stopped' : reasonOf(error);
             printNote(`Did not send ${question.path}: ${reason}`);
         }
     };
+}
+
+/** A network drive that hangs must not make the whole PC look offline. */
+function inTime<Result>(reading: Promise<Result>): Promise<Result> {
+    const tooLong = new Refusal('timeout', 'The PC took too long to read that folder');
+    return Promise.race([reading, sleep(READ_WITHIN_MS).then(() => Promise.reject(tooLong))]);
 }

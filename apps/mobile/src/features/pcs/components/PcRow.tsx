@@ -21,7 +21,7 @@ export function PcRow({ pc, onOpen, removable, onRemove }: PcRowProps): ReactEle
             tone={tone}
             title={pc.name}
             detail={pc.online ? `Last seen ${formatDateTime(pc.lastSeenAt)}` : offlineSince(pc)}
-            status={<Pill label={pc.online ? 'Online' : 'Offline'} tone={tone} />}
+            badge={<Pill label={pc.online ? 'Online' : 'Offline'} tone={tone} />}
             onPress={pc.online ? onOpen : undefined}
             actions={
                 <IconButton
