@@ -10,6 +10,7 @@ import { packageBin, ROOT_DIR } from '@stowgate/dev/stack/paths';
 import { requireProgram } from '@stowgate/dev/stack/prerequisites';
 import { bundleAssets } from '@stowgate/server/scripts/bundle';
 
+import { forgetIndexUsage, requireDeclaredIndexes } from './support/indexes';
 import { SERVER_ASSETS_DIR, WEB_BUILD_DIR } from './support/paths';
 
 const SUITES = {
@@ -50,6 +51,7 @@ async function run() {
     Object.assign(process.env, { METADATA_SERVER_DETECTION: 'none', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' });
     await bundleAssets(SERVER_ASSETS_DIR);
     const stopEmulators = only === 'unit' || process.env.FIRESTORE_EMULATOR_HOST ? undefined : await ownEmulators();
+    await forgetIndexUsage();
     const failed = [];
     try {
         for (const suite of chosen) if (!(await passes(suite))) failed.push(suite);
@@ -57,6 +59,7 @@ async function run() {
         await stopEmulators?.();
     }
     if (failed.length > 0) throw new Error(`Failed suites: ${failed.join(', ')}`);
+    await requireDeclaredIndexes();
 }
 
 // Leaving through `exit` also ends the emulators.

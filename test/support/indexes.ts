@@ -4,7 +4,7 @@ import path from 'node:path';
 import { CACHE_DIR, ROOT_DIR } from '@stowgate/dev/stack/paths';
 
 const USAGE_DIR = path.join(CACHE_DIR, 'index-usage');
-export const INDEXES_FILE = path.join(ROOT_DIR, 'apps/server/firestore.indexes.json');
+const INDEXES_FILE = path.join(ROOT_DIR, 'apps/server/firestore.indexes.json');
 
 /** The emulator enforces no index, but tells which ones production would have needed. */
 export async function recordIndexUsage({ firestoreUrl, projectId }) {
@@ -19,32 +19,31 @@ export async function forgetIndexUsage() {
     await mkdir(USAGE_DIR, { recursive: true });
 }
 
-/** The indexes that the recorded queries need and `firestore.indexes.json` lacks, each as a line to paste there. */
-export async function missingIndexes(usageDir = USAGE_DIR) {
-    const readJson = async (file) => JSON.parse(await readFile(file, 'utf8'));
-    const declared = await readJson(INDEXES_FILE);
-    const usages = await Promise.all((await readdir(usageDir)).map((file) => readJson(path.join(usageDir, file))));
+const readJson = async (file) => JSON.parse(await readFile(file, 'utf8'));
+
+/** Fails if a recorded query lacks its index. With DECLARE_INDEXES set, adds the missing ones to the file instead. */
+export async function requireDeclaredIndexes() {
+    const settings = await readJson(INDEXES_FILE);
+    const declared = settings.indexes.map((index) => JSON.stringify(index));
+    const usages = await Promise.all((await readdir(USAGE_DIR)).map((file) => readJson(path.join(USAGE_DIR, file))));
     const needed = usages
         .flatMap(({ reports = [] }) => reports)
-        .map(({ index }) => ({
-            collectionGroup: index.name.split('/').at(-3),
-            queryScope: index.queryScope,
-            fields: index.fields.filter(({ fieldPath }) => fieldPath !== '__name__'),
-        }));
-    return [...new Set(needed.filter((index) => !isServed(index, declared)).map((index) => JSON.stringify(index)))];
-}
-
-export function isServed(needed, { indexes, fieldOverrides }) {
-    const inCollection = (entries) => entries.filter((entry) => entry.collectionGroup === needed.collectionGroup);
-    const keysOf = ({ fields }) => fields.map((field) => `${field.fieldPath} ${field.order ?? field.arrayConfig}`);
-    const wanted = keysOf(needed);
-    if (wanted.length < 2) {
-        const exempt = inCollection(fieldOverrides).map(({ fieldPath }) => fieldPath);
-        return needed.fields.every(({ fieldPath }) => !exempt.includes(fieldPath) && !exempt.includes('*'));
+        .map(({ index }) =>
+            JSON.stringify({
+                collectionGroup: index.name.split('/').at(-3),
+                queryScope: index.queryScope,
+                fields: index.fields.filter(({ fieldPath }) => fieldPath !== '__name__'),
+            }),
+        );
+    const missing = [...new Set(needed)].filter((index) => !declared.includes(index));
+    if (missing.length === 0) return;
+    if (!process.env.DECLARE_INDEXES) {
+        throw new Error(
+            `Queries lack these indexes. Run again with DECLARE_INDEXES=1 to add them:\n${missing.join('\n')}`,
+        );
     }
-    // Firestore merges indexes that end in the same sort field, when between them they cover every equality.
-    const usable = inCollection(indexes)
-        .map(keysOf)
-        .filter((keys) => keys.at(-1) === wanted.at(-1) && keys.every((key) => wanted.includes(key)));
-    return wanted.every((key) => usable.flat().includes(key));
+    const indexes = [...declared, ...missing].sort().map((index) => JSON.parse(index));
+    const { format, resolveConfig } = await import('prettier');
+    const style = { ...(await resolveConfig(INDEXES_FILE)), filepath: INDEXES_FILE };
+    await writeFile(INDEXES_FILE, await format(JSON.stringify({ ...settings, indexes }), style));
 }
