@@ -81,7 +81,8 @@ test('a folder is made and filled, and its files are renamed, copied, found, del
     await expect(page.getByText('A name cannot contain "/" or control characters')).toBeVisible();
     await enterName(page, 'Acme Inc.');
     await chooseFromRowMenu(page, 'x.md', 'Rename');
-    await enterName(page, 'plan.md');
+    await expect(page.getByRole('textbox', { name: 'Name' })).toBeFocused();
+    await page.keyboard.type('plan\n');
     await expect(page.getByRole('dialog').getByRole('alert')).toContainText('already');
     await enterName(page, 'X.md');
     await expectListed(page, ['Acme Inc.', 'budget.txt', 'Plan.md', 'X.md']);

@@ -71,7 +71,15 @@ test('an image is drawn, what cannot be says why, and no script in a file runs',
     await signIn(page, ann);
 
     await openEntry(page, 'photo.png');
-    await expect(page.getByAltText('Preview of photo.png')).toHaveJSProperty('naturalWidth', 2);
+    const photo = page.getByAltText('Preview of photo.png');
+    await expect(photo).toHaveJSProperty('naturalWidth', 2);
+    const fitted = await photo.boundingBox();
+    await button(page, 'Zoom in').click();
+    await page.mouse.move(100, 300);
+    await page.mouse.down();
+    await page.mouse.move(300, 300, { steps: 4 });
+    await page.mouse.up();
+    await expect.poll(() => photo.boundingBox()).toMatchObject({ x: fitted.x, width: fitted.width * 1.25 });
     await checkScreen(page, 'files-image');
     for (const [name, , reason] of refused) {
         await button(page, 'Back').click();

@@ -5,7 +5,7 @@ import { SearchPage } from './pages/SearchPage';
 import { SharedPage } from './pages/SharedPage';
 import { TrashPage } from './pages/TrashPage';
 import { previewCopies } from './services/previewCopies';
-import { ListingOrderProvider } from './state/listingOrder';
+import { BrowsingProvider } from './state/browsing';
 
 declare global {
     interface ScreenParams {
@@ -28,6 +28,6 @@ export const filesFeature: Feature = {
         { name: 'Search', title: 'Search', path: 'search', component: SearchPage },
         { name: 'Trash', title: 'Trash', path: 'trash/:rootId', component: TrashPage },
     ],
-    Provider: ListingOrderProvider,
+    Provider: BrowsingProvider,
     wipe: async () => previewCopies.removeAll(),
 };

@@ -14,13 +14,15 @@ export interface Crumb {
 /** The way down to the open folder, which is the last crumb. A long trail scrolls, and starts at its end. */
 export function Breadcrumbs({ crumbs }: { crumbs: Crumb[] }): ReactElement {
     const scroller = useRef<ScrollView>(null);
+    const showEnd = (): void => scroller.current?.scrollToEnd({ animated: false });
     return (
         <View role="navigation" aria-label="Breadcrumbs" style={styles.frame}>
             <ScrollView
                 ref={scroller}
                 horizontal
                 showsHorizontalScrollIndicator={false}
-                onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
+                onContentSizeChange={showEnd}
+                onLayout={showEnd}
                 contentContainerStyle={styles.trail}
             >
                 {crumbs.slice(0, -1).map(({ label, onPress }, depth) => (

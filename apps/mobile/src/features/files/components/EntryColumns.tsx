@@ -16,7 +16,7 @@ export interface EntryColumnsProps {
     modifiedTitle?: string;
     /** Give it where the rows have an `extra`. */
     extraTitle?: string;
-    sorting?: { by: Column; descending: boolean; onSort: (by: Column) => void };
+    sorting?: { by: Column; descending: boolean; disabled: boolean; onSort: (by: Column) => void };
     selection?: CheckboxProps;
 }
 
@@ -37,7 +37,13 @@ export function EntryColumns(props: EntryColumnsProps): ReactElement | null {
         }
         const label = `Sort by ${titles[column].toLowerCase()}`;
         return (
-            <Tappable key={column} aria-label={label} onPress={() => sorting.onSort(column)} style={style}>
+            <Tappable
+                key={column}
+                aria-label={label}
+                disabled={sorting.disabled}
+                onPress={() => sorting.onSort(column)}
+                style={style}
+            >
                 <Title text={titles[column]} />
                 {sorting.by === column && (
                     <Icon name={sorting.descending ? 'arrow-down' : 'arrow-up'} size={16} color={colors.brandBright} />

@@ -22,6 +22,8 @@ export function EntryList({ source, empty, selection, menuFor, onOpen, ...column
     const isWide = useIsWide();
     const [menuOf, showMenu] = useState<Entry | null>(null);
     const menu = menuOf ? menuFor(menuOf) : [];
+    // In a new order the list starts again from its top.
+    const arrangement = [isWide, columns.sorting?.by, columns.sorting?.descending].join();
 
     function row(entry: Entry): ReactElement {
         const { name, sizeBytes, modifiedAt, extra } = entry;
@@ -58,7 +60,7 @@ export function EntryList({ source, empty, selection, menuFor, onOpen, ...column
                     selection={selection && { checked: selection.hasAll, onToggle: selection.toggleAll }}
                 />
             )}
-            <DataList key={String(isWide)} source={source} renderRow={row} empty={empty} />
+            <DataList key={arrangement} source={source} renderRow={row} empty={empty} />
             {menuOf && menu.length > 0 && <Menu title={menuOf.name} items={menu} onClose={() => showMenu(null)} />}
         </>
     );

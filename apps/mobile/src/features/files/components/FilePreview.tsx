@@ -1,15 +1,16 @@
 import type { StoredFile } from '@stowgate/shared';
 import { useState, type ReactElement } from 'react';
-import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '../../../components/Button';
 import { Awaiting, EmptyState } from '../../../components/EmptyState';
 import { fileKind } from '../../../components/fileKind';
 import { ProgressBar } from '../../../components/ProgressBar';
-import { colors, radius, space } from '../../../styles/tokens';
+import { colors, radius } from '../../../styles/tokens';
 import { useIsWide } from '../../../styles/useIsWide';
-import { DOWNLOAD_INSTEAD, type NoPreview, type PreviewKind } from '../domain/previewPlan';
+import type { NoPreview, PreviewKind } from '../domain/previewPlan';
 import { usePreviewCopy } from '../hooks/usePreviewCopy';
+import { ImagePreview } from './ImagePreview';
 import { PdfPreview } from './PdfPreview';
 import { PreviewBar } from './PreviewBar';
 
@@ -49,11 +50,12 @@ function Content({ file, plan, enlarged, onToggleSize }: FilePreviewProps<Previe
         />
     );
 
-    if (copy && plan === 'pdf' && !failure) {
+    if (copy && !failure) {
+        const Preview = plan === 'pdf' ? PdfPreview : ImagePreview;
         return (
-            <PdfPreview file={file} copy={copy} onFailure={setFailure}>
+            <Preview file={file} copy={copy} onFailure={setFailure}>
                 {resize}
-            </PdfPreview>
+            </Preview>
         );
     }
 
@@ -61,24 +63,12 @@ function Content({ file, plan, enlarged, onToggleSize }: FilePreviewProps<Previe
         if (failure) return <Absent file={file} {...failure} />;
         if (awaitsNetwork) return <Absent file={file} reason="The preview will load when you are back online" />;
         if (error) return <Awaiting error={error} retry={retry} />;
-        if (!copy) {
-            return (
-                <EmptyState icon={fileKind(file.name).icon} message="Loading the preview">
-                    <View style={styles.progress}>
-                        <ProgressBar label="Loading the preview" fraction={fraction} />
-                    </View>
-                </EmptyState>
-            );
-        }
         return (
-            <Image
-                accessible
-                accessibilityLabel={`Preview of ${file.name}`}
-                source={{ uri: copy.uri() }}
-                resizeMode="contain"
-                onError={() => setFailure({ reason: "This image can't be shown here", advice: DOWNLOAD_INSTEAD })}
-                style={styles.image}
-            />
+            <EmptyState icon={fileKind(file.name).icon} message="Loading the preview">
+                <View style={styles.progress}>
+                    <ProgressBar label="Loading the preview" fraction={fraction} />
+                </View>
+            </EmptyState>
         );
     }
 
@@ -105,6 +95,5 @@ const styles = StyleSheet.create({
     },
     fill: { flex: 1 },
     body: { flexGrow: 1, justifyContent: 'center' },
-    image: { flex: 1, marginHorizontal: space.sm, marginBottom: space.sm },
     progress: { width: 160 },
 });

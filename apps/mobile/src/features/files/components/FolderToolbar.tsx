@@ -59,7 +59,7 @@ export function FolderToolbar({ browser }: { browser: FolderBrowser }): ReactEle
     return (
         <>
             {!isWide && quota}
-            {selection.active ? (
+            {selection.active && browser.maySelect ? (
                 <SelectionBar selection={selection} actions={offered} />
             ) : (
                 <>

@@ -10,6 +10,11 @@ import type { IconName } from '../../../components/Icon';
 
 const nameFormSchema = z.object({ name: entryNameSchema });
 
+function stemOf(name: string): { start: number; end: number } {
+    const dot = name.lastIndexOf('.');
+    return { start: 0, end: dot > 0 ? dot : name.length };
+}
+
 interface NameDialogProps {
     icon: IconName;
     title: string;
@@ -22,6 +27,8 @@ interface NameDialogProps {
 
 export function NameDialog({ confirmLabel, currentName = '', onSave, ...dialog }: NameDialogProps): ReactElement {
     const [requestId] = useState(() => randomUUID());
+    // Typing replaces the name and leaves its extension. Once the caret has moved, it is the user's.
+    const [selection, setSelection] = useState(currentName ? stemOf(currentName) : undefined);
     const { control, submit, busy, failure } = useSchemaForm(nameFormSchema, { name: currentName }, ({ name }) =>
         onSave(name, requestId).then(dialog.onClose),
     );
@@ -32,6 +39,8 @@ export function NameDialog({ confirmLabel, currentName = '', onSave, ...dialog }
                 name="name"
                 label="Name"
                 autoFocus
+                selection={selection}
+                onSelectionChange={() => setSelection(undefined)}
                 enterKeyHint="done"
                 onSubmitEditing={submit}
             />

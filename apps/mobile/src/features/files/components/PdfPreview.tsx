@@ -1,27 +1,14 @@
-import type { StoredFile } from '@stowgate/shared';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { IconButton } from '../../../components/Button';
 import { colors } from '../../../styles/tokens';
-import { DOWNLOAD_INSTEAD, type NoPreview } from '../domain/previewPlan';
+import { DOWNLOAD_INSTEAD } from '../domain/previewPlan';
 import type { HostMessage, ViewerMessage } from '../pdfViewer/messages';
-import type { PreviewCopy } from '../services/previewCopyTypes';
 import { PreviewBar } from './PreviewBar';
 import { ViewerFrame } from './ViewerFrame';
-import type { ViewerPort } from './viewerFrameTypes';
+import type { PreviewProps, ViewerPort } from './previewTypes';
 
-const ZOOM_STEP = 1.25;
-
-interface PdfPreviewProps {
-    file: StoredFile;
-    copy: PreviewCopy;
-    /** More buttons for the bar. */
-    children: ReactNode;
-    onFailure: (why: NoPreview) => void;
-}
-
-export function PdfPreview({ file, copy, children, onFailure }: PdfPreviewProps): ReactElement {
+export function PdfPreview({ file, copy, children, onFailure }: PreviewProps): ReactElement {
     const port = useRef<ViewerPort>(null);
     const [position, setPosition] = useState<string>();
     const tell = (message: HostMessage): void => port.current?.postMessage(JSON.stringify(message));
@@ -42,12 +29,9 @@ export function PdfPreview({ file, copy, children, onFailure }: PdfPreviewProps)
         else fail();
     }
 
-    const zoom = (factor: number): void => tell({ type: 'zoom', factor });
     return (
         <>
-            <PreviewBar status={position}>
-                <IconButton label="Zoom out" icon="minus" disabled={!position} onPress={() => zoom(1 / ZOOM_STEP)} />
-                <IconButton label="Zoom in" icon="plus" disabled={!position} onPress={() => zoom(ZOOM_STEP)} />
+            <PreviewBar status={position} onZoom={(factor) => tell({ type: 'zoom', factor })}>
                 {children}
             </PreviewBar>
             <View style={styles.pages}>

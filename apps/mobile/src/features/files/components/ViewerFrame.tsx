@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
 
 import viewerPage from '../pdfViewer/generated/viewer.html';
-import type { ViewerFrameProps } from './viewerFrameTypes';
+import type { ViewerFrameProps } from './previewTypes';
 
 /** The page is handed over as text, under an origin that is nobody's, so it needs no access to the phone's files. */
 const VIEWER_URL = 'https://pdf-viewer.invalid/';

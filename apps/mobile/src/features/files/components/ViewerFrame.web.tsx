@@ -2,7 +2,7 @@ import { Asset } from 'expo-asset';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, type ReactElement } from 'react';
 
 import viewerPage from '../pdfViewer/generated/viewer.html';
-import type { ViewerFrameProps } from './viewerFrameTypes';
+import type { ViewerFrameProps } from './previewTypes';
 
 /** The sandbox gives the page an origin of its own, so a hostile PDF is out of reach of the session and its storage. */
 export function ViewerFrame({ title, ref, onMessage }: ViewerFrameProps): ReactElement {

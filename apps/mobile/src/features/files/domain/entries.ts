@@ -11,6 +11,7 @@ export interface Entry extends EntryRef {
     modifiedAt: Date;
     /** The last column: who did that, unless a list has something better to say. */
     extra: string;
+    file?: StoredFile;
 }
 
 export function entryOfFile(file: StoredFile): Entry {
@@ -19,6 +20,7 @@ export function entryOfFile(file: StoredFile): Entry {
         kind: 'file',
         parentId: file.folderId,
         sizeBytes: file.sizeBytes,
+        file,
     };
 }
 

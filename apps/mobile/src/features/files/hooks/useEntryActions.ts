@@ -58,7 +58,9 @@ export function useEntryActions(onDone: (action: EntryAction['id']) => void): En
     const copying = useAction(async (entries: Entry[], destination: NamedFolder) => {
         const copies = await arrivals.prepare(destination, await readTree(client, entries));
         if (!copies) return;
-        transfers.copy(copies.map(({ file, ...target }) => ({ ...originOf(file), ...target })));
+        // The queue tells of the files that it copies, and never hears of an empty folder.
+        if (copies.length === 0) report(entries, [], `copied to ${destination.name}`);
+        else transfers.copy(copies.map(({ file, ...target }) => ({ ...originOf(file), ...target })));
         onDone('copy');
     });
 

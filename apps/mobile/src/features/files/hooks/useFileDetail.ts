@@ -5,6 +5,7 @@ import { useAppNavigation, useParams } from '../../../app/navigation/hooks';
 import { useLiveDocument } from '../../../app/state/liveData';
 import { entryOfFile } from '../domain/entries';
 import type { Root } from '../domain/roots';
+import { useBrowsing } from '../state/browsing';
 import { useEntryActions, type EntryAction, type EntryActions } from './useEntryActions';
 import { isLoss, usePlace, type Loss } from './usePlace';
 
@@ -28,7 +29,9 @@ interface FileDetail {
 export function useFileDetail(): FileDetail {
     const navigation = useAppNavigation();
     const { fileId } = useParams<'FileDetail'>();
-    const { document: file, error, retry } = useLiveDocument('files', fileId);
+    const { openedFile } = useBrowsing();
+    const { document, error, retry } = useLiveDocument('files', fileId);
+    const file = document === undefined && !isLoss(error) && openedFile?.id === fileId ? openedFile : document;
     const { root, trail, loss } = usePlace(file?.folderId, file?.rootId);
     const actions = useEntryActions((done) => done === 'delete' && navigation.isFocused() && navigation.goBack());
     const [isMenuShown, showMenu] = useState(false);

@@ -2,7 +2,8 @@ import type { FolderAddress } from '@stowgate/client';
 
 import { useAppNavigation } from '../../../app/navigation/hooks';
 import { useAccount } from '../../../app/state/account';
-import { isFile, type Entry } from '../domain/entries';
+import type { Entry } from '../domain/entries';
+import { useBrowsing } from '../state/browsing';
 
 interface FileNavigation {
     open: (entry: Entry) => void;
@@ -14,6 +15,7 @@ interface FileNavigation {
 export function useFileNavigation(): FileNavigation {
     const navigation = useAppNavigation();
     const { myBoxId } = useAccount().user;
+    const { setOpenedFile } = useBrowsing();
     const openFolder = ({ id, rootId }: FolderAddress): void => navigation.push('Folder', { folderId: id, rootId });
 
     function returnTo(address: FolderAddress): void {
@@ -26,9 +28,11 @@ export function useFileNavigation(): FileNavigation {
         else openFolder(address);
     }
 
-    return {
-        open: (entry) => (isFile(entry) ? navigation.push('FileDetail', { fileId: entry.id }) : openFolder(entry)),
-        openFolder,
-        returnTo,
-    };
+    function open(entry: Entry): void {
+        if (!entry.file) return openFolder(entry);
+        setOpenedFile(entry.file);
+        navigation.push('FileDetail', { fileId: entry.id });
+    }
+
+    return { open, openFolder, returnTo };
 }

@@ -12,7 +12,7 @@ import type { Crumb } from '../components/Breadcrumbs';
 import type { Entry } from '../domain/entries';
 import type { Root } from '../domain/roots';
 import { contentsOf } from '../services/readEntries';
-import { useListingOrder } from '../state/listingOrder';
+import { useBrowsing } from '../state/browsing';
 import { useEntries } from './useEntries';
 import { useEntryActions, type EntryActions } from './useEntryActions';
 import { useFileNavigation } from './useFileNavigation';
@@ -53,7 +53,7 @@ export function useFolderBrowser(folderId: string, knownRootId: string | undefin
     const { company, group } = useAccount();
     const navigation = useAppNavigation();
     const { open, returnTo } = useFileNavigation();
-    const [order, setOrder] = useListingOrder();
+    const { order, setOrder } = useBrowsing();
     const [sheet, showSheet] = useState<Sheet | null>(null);
 
     const place = usePlace(folderId, knownRootId);

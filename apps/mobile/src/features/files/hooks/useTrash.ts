@@ -52,7 +52,10 @@ export function useTrash(): Trash {
     const restoring = useAction(async (entries: Entry[]) => {
         const results = await restoreEntries(client, entries.map(refOf));
         selection.end();
-        report(entries, results, 'restored');
+        const strayed = results.some(
+            (result, index) => 'folderId' in result && result.folderId !== entries[index]?.parentId,
+        );
+        report(entries, results, 'restored', strayed && `What had lost its folder is now at the top of ${root?.name}`);
     });
 
     function offeredFor(entries: Entry[]): MenuItem[] {

@@ -50,6 +50,7 @@ function Browser({ folderId, rootId }: ScreenParams['Folder']): ReactElement {
     const sorting = {
         by: order.by,
         descending: order.direction === 'desc',
+        disabled: !browser.online,
         onSort: (by: ListingOrder['by']) => browser.setOrder(orderAfterPressOn(by, order)),
     };
     const isMyBox = isTop && root?.kind === 'mybox';
@@ -59,7 +60,7 @@ function Browser({ folderId, rootId }: ScreenParams['Folder']): ReactElement {
             <EntryList
                 source={browser.listing}
                 extraTitle="Uploader"
-                sorting={browser.online ? sorting : undefined}
+                sorting={sorting}
                 selection={browser.maySelect ? browser.selection : undefined}
                 menuFor={(entry) => actions.offeredFor([entry])}
                 onOpen={browser.open}
