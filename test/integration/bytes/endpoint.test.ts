@@ -152,6 +152,16 @@ describe('sending chunks', () => {
         expect(existsSync(onDisk(uploadId))).toBe(false);
     });
 
+    test('a large upload stops at its next chunk once its folder is deleted', async () => {
+        const folder = { requestId: randomUUID(), parentId: ann.myBoxId, name: 'Doomed' };
+        const { folderId } = await ann.call('createFolder', folder);
+        const uploadId = randomUUID();
+        await ann.call('requestUpload', { items: [{ uploadId, folderId, name: 'a', sizeBytes: CHUNK_BYTES + 1 }] });
+        await ann.call('trashEntries', { items: [{ kind: 'folder', id: folderId }] });
+        await expect(storeOf(ann).putChunk(uploadId, 1, randomBytes(1))).rejects.toMatchObject({ code: 'not_found' });
+        expect(existsSync(onDisk(uploadId))).toBe(false);
+    });
+
     test('a wrong checksum completes nothing', async () => {
         const uploadId = await reserve(ann, 100);
         await storeOf(ann).putChunk(uploadId, 0, randomBytes(100));

@@ -1,10 +1,18 @@
-import { MAX_BATCH_ITEMS, Refusal, type ChunkHead, type ParcelPart, type RefusedItem } from '@stowgate/shared';
+import {
+    CHUNK_BYTES,
+    MAX_BATCH_ITEMS,
+    Refusal,
+    type ChunkHead,
+    type ParcelPart,
+    type RefusedItem,
+} from '@stowgate/shared';
 
 import type { Caller } from '../../../api/caller';
 import { readAll } from '../../../infrastructure/database';
 import type { ServerParts } from '../../../parts';
 import { blobStoreOf } from '../../blobs/application/blobStoreOf';
 import { touchBlobs } from '../../blobs/application/touchBlobs';
+import { openFolder } from '../../files/application/access';
 import { eachItem } from './eachItem';
 import { ownBlob } from './uploadAccess';
 
@@ -28,6 +36,10 @@ export async function storeChunks(
     return eachItem(chunks, async ({ head, bytes }, position) => {
         const blob = ownBlob(caller, records[position]);
         if (blob.state !== 'open') throw new Refusal('conflict', 'This upload is already complete');
+        // Completion checks this too, but a large file should not be sent to its end first.
+        if (blob.upload && blob.sizeBytes > CHUNK_BYTES) {
+            await openFolder(parts, caller.user, blob.upload.folderId, 'upload');
+        }
         const store = blobStoreOf(parts, blob);
         await store.putChunk(await store.begin(blob.id, blob.sizeBytes), head.index, bytes, head.digest);
         return {};
