@@ -29,9 +29,7 @@ export function settleJobs(db: Database, deadline: Deadline, rootId?: string): P
     return workUntil(deadline, async () => {
         const { docs } = await (rootId ? unfinished.where('rootId', '==', rootId) : unfinished).select().get();
         const finished = await pLimit(JOBS_AT_ONCE).map(docs, ({ id }, index) =>
-            index > 0 && deadline.hasPassed()
-                ? false
-                : workUntil(deadline, () => commitChange(db, (change) => advance(change, id))),
+            index > 0 && deadline.hasPassed() ? false : workOn(db, deadline, id),
         );
         return docs.length < MAX_BATCH_ITEMS && finished.every(Boolean);
     });
@@ -46,12 +44,23 @@ export async function settleRoots(db: Database, deadline: Deadline, rootIds: Set
     return unsettled;
 }
 
+/** A lost race means that someone else is at work on the job, so it is not tried again once time is up. */
+function workOn(db: Database, deadline: Deadline, jobId: string): Promise<boolean> {
+    let attempts = 0;
+    return workUntil(deadline, () =>
+        commitChange(db, async (change) => {
+            attempts += 1;
+            return attempts > 1 && deadline.hasPassed() ? false : advance(change, deadline, jobId);
+        }),
+    );
+}
+
 /** One commit's worth of a job. The space and the position move together, so an interruption loses nothing. */
-async function advance(change: Change, jobId: string): Promise<boolean> {
+async function advance(change: Change, deadline: Deadline, jobId: string): Promise<boolean> {
     const ref = change.db.trashJobs.doc(jobId);
     const job = await change.get(ref);
     if (!job || job.stage === 'settled') return true;
-    const { entries, pending } = await walk(change, job.pending, ENTRIES_A_COMMIT[job.stage]);
+    const { entries, pending } = await walk(change, deadline, job.pending, ENTRIES_A_COMMIT[job.stage]);
     const walkedAll = pending.length === 0;
 
     if (job.stage === 'purge') {
@@ -88,7 +97,12 @@ function visitsTo(folderIds: string[]): Visit[] {
  * Goes depth first, and takes folders a small page at a time, so that what is pending fits in a document for a tree
  * of any size. What was deleted earlier is an item of its own in Trash, and is passed by.
  */
-async function walk(change: Change, from: Visit[], most: number): Promise<{ entries: Entry[]; pending: Visit[] }> {
+async function walk(
+    change: Change,
+    deadline: Deadline,
+    from: Visit[],
+    most: number,
+): Promise<{ entries: Entry[]; pending: Visit[] }> {
     const pending = [...from];
     const entries: Entry[] = [];
     for (let queries = 0; queries < QUERIES_A_COMMIT && entries.length < most; queries += 1) {
@@ -97,11 +111,18 @@ async function walk(change: Change, from: Visit[], most: number): Promise<{ entr
         const pageSize = visit.list === 'files' ? most - entries.length : MAX_BATCH_ITEMS;
         const page = await change.query(childrenOf(change.db, visit).limit(pageSize));
         const last = page[pageSize - 1];
-        if (last) pending.push({ ...visit, afterId: last.id });
+        if (last) pending.push(...restOf(visit, last.id));
         if (visit.list === 'folders') pending.push(...visitsTo(page.map(({ id }) => id)));
         entries.push(...page);
+        if (deadline.hasPassed()) break;
     }
     return { entries, pending };
+}
+
+/** Folders that filled a page with files go on one by one, so that later pages do not search them all again. */
+function restOf(visit: Visit, afterId: string): Visit[] {
+    const groups = visit.list === 'files' ? inGroupsOf(1, visit.parentIds) : [visit.parentIds];
+    return groups.map((parentIds) => ({ ...visit, parentIds, afterId }));
 }
 
 function childrenOf(db: Database, { list, parentIds, afterId }: Visit): Query<Entry, Entry> {
