@@ -29,7 +29,7 @@ const screens: ScreenEntry[] = [
         title: 'Dashboard',
         path: 'console/dashboard',
         component: DashboardPage,
-        consoleEntry: { icon: 'view-dashboard-outline', detail: 'Users, devices, networks and failed logins' },
+        consoleEntry: { icon: 'view-dashboard-outline', detail: 'Active users, devices, networks and failed logins' },
     },
     {
         name: 'LoginHistory',
