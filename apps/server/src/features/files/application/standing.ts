@@ -28,7 +28,7 @@ export function principalIdsOf(user: User): string[] {
     return user.groupId ? [user.id, user.groupId] : [user.id];
 }
 
-export function grantDocs(db: Database, user: User, rootId: string): Ref<FolderAccess>[] {
+function grantDocs(db: Database, user: User, rootId: string): Ref<FolderAccess>[] {
     if (rootId === user.myBoxId) return [];
     return principalIdsOf(user).map((principalId) => db.folderAccess.doc(folderAccessId(rootId, principalId)));
 }
