@@ -16,8 +16,8 @@ test('a phone fetches a file from its PC, and sees the PC go offline', async () 
 
     await openAppAs(company.admin);
     await press('PCs', 'tab');
-    await press(new RegExp(`^${PC_NAME}.*Online`));
-    await press(/^Work/);
+    await press(PC_NAME);
+    await press('Work');
     await press('Download plan.txt');
     await press('Transfers: All finished');
     await press('Share plan.txt');

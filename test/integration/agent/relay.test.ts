@@ -4,6 +4,7 @@ import { readdir, symlink, truncate } from 'node:fs/promises';
 import path from 'node:path';
 
 import { downloadFromPc, writePresence } from '@stowgate/client';
+import { newBlob } from '@stowgate/server/features/blobs/application/newBlob';
 import { sweepRelay } from '@stowgate/server/features/relay/application/sweepRelay';
 import {
     BLOB_HEADERS,
@@ -104,6 +105,14 @@ describe('with the real agent', () => {
         stack.clock.advance(DAY_MS + 1);
         await sweepRelay(stack.parts);
         expect(await storedFiles()).toEqual([]);
+    });
+
+    test('abandoned downloads cannot pile up outside the quota', async () => {
+        const draft = { companyId: company.id, ownerUserId: ann.id, purpose: 'relay', sizeBytes: 1, upload: null };
+        const abandoned = Array.from({ length: 16 }, () => newBlob(stack.parts, { ...draft, id: randomUUID() }));
+        await Promise.all(abandoned.map((blob) => stack.db.blobs.doc(blob.id).create(blob)));
+        await request('work/empty.txt');
+        expect((await stack.db.blobs.where('state', '==', 'open').get()).size).toBe(16);
     });
 
     test('bytes arrive while the PC still sends, and after a kill a retry fetches only the rest', async () => {

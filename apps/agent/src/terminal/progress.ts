@@ -3,13 +3,13 @@ import { Format, Presets, SingleBar } from 'cli-progress';
 
 import { asText } from './output';
 
-export interface FileProgress {
+interface FileProgress {
     report: (bytesDone: number) => void;
     /** Whatever was not moved by now no longer counts towards the total. */
     end: () => void;
 }
 
-export interface Progress {
+interface Progress {
     add(name: string, sizeBytes: number): FileProgress;
     stop(): void;
 }

@@ -3,7 +3,7 @@ import { createInterface } from 'node:readline';
 import { input, password } from '@inquirer/prompts';
 import { Refusal } from '@stowgate/shared';
 
-export interface Question {
+interface Question {
     label: string;
     secret?: boolean;
     suggestion?: string;

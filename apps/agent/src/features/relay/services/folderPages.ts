@@ -9,6 +9,7 @@ import { isOfferedName } from '../domain/offering';
 import { notOffered, type Drives, type Place } from './drives';
 
 const LINKS_AT_ONCE = 32;
+const NAMES_KEPT_MS = 60_000;
 
 type Named = Pick<PcEntry, 'name' | 'kind'>;
 
@@ -20,6 +21,7 @@ interface Found extends Named {
 /** A first page reads the folder's names afresh, and later pages reuse them. Only a page's own entries are measured. */
 export function createFolderPages(drives: Drives): (question: ListQuestion) => Promise<PcPage> {
     let last: { pcPath: string; found: Found[] } | undefined;
+    const expiry = setTimeout(() => (last = undefined), NAMES_KEPT_MS);
 
     async function read(pcPath: string): Promise<Found[]> {
         if (pcPath !== '') return readFolder(drives, await drives.locate(pcPath));
@@ -29,6 +31,7 @@ export function createFolderPages(drives: Drives): (question: ListQuestion) => P
     return async ({ path: pcPath, filter, after }) => {
         const found = after && last?.pcPath === pcPath ? last.found : await read(pcPath);
         last = { pcPath, found };
+        expiry.refresh();
         const sought = nameKeyOf(filter);
         const matching = sought === '' ? found : found.filter(({ name }) => nameKeyOf(name).includes(sought));
         const passed = after ? orderOf(after) : '';

@@ -34,7 +34,7 @@ export function createResponder(
         const file = await openOfferedFile(drives, path).catch((error: unknown) => decline(id, error));
         const { sizeBytes, modifiedMs } = file;
         try {
-            await answer(id, { kind: 'file', sizeBytes, modifiedMs });
+            await answer(id, { kind: 'file', sizeBytes, modifiedMs }).catch((error: unknown) => decline(id, error));
             printNote(`Sending ${path}`);
             await engine.sendRelay({ blobId: id, sizeBytes: sizeBytes - offset }, file.sourceFrom(offset), { signal });
         } catch (error) {

@@ -6,7 +6,7 @@ import { watch as watchEachEntry } from 'chokidar';
 import { explain } from '../../../app/errors';
 import { printNote } from '../../../terminal/output';
 
-export interface Changes {
+interface Changes {
     /** Forgets the changes so far, and gives a test for the paths on the way to them or beneath them. Null for none. */
     take(): ((localPath: string) => boolean) | null;
 }

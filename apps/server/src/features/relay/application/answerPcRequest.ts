@@ -1,4 +1,4 @@
-import { formatSize, MAX_FILE_BYTES, Refusal, type CallInput, type PcAnswer, type PcQuestion } from '@stowgate/shared';
+import { Refusal, requireFileSize, type CallInput } from '@stowgate/shared';
 
 import type { Caller } from '../../../api/caller';
 import { retryLostRaces } from '../../../infrastructure/contention';
@@ -11,7 +11,7 @@ import { endSurplusRelayBlobs } from './relayBlobs';
 export async function answerPcRequest(
     parts: ServerParts,
     caller: Caller,
-    { requestId: id, answer: given }: CallInput<'answerPcRequest'>,
+    { requestId: id, answer }: CallInput<'answerPcRequest'>,
 ): Promise<void> {
     requireRemoteAccess(caller);
     const { db } = parts;
@@ -23,25 +23,18 @@ export async function answerPcRequest(
         if (request.answer) return;
 
         const { question } = request;
-        const answer = withinLimits(question, given);
+        if (answer.kind !== 'refusal' && answer.kind !== question.kind) {
+            throw new Refusal('invalid', 'That does not answer what was asked');
+        }
         const batch = db.firestore.batch().update(snapshot.ref, { answer }, { lastUpdateTime: snapshot.updateTime });
         if (answer.kind === 'file' && question.kind === 'file') {
-            await endSurplusRelayBlobs(parts, ownerUserId);
+            requireFileSize(answer.sizeBytes);
             const sizeBytes = answer.sizeBytes - question.offset;
+            if (sizeBytes < 0) throw new Refusal('source_changed');
+            await endSurplusRelayBlobs(parts, ownerUserId);
             const blob = newBlob(parts, { id, companyId, ownerUserId, purpose: 'relay', sizeBytes, upload: null });
             batch.create(db.blobs.doc(id), blob);
         }
         await batch.commit();
     });
-}
-
-function withinLimits(question: PcQuestion, answer: PcAnswer): PcAnswer {
-    if (answer.kind !== 'refusal' && answer.kind !== question.kind) {
-        throw new Refusal('invalid', 'That does not answer what was asked');
-    }
-    if (answer.kind !== 'file' || question.kind !== 'file') return answer;
-    if (answer.sizeBytes > MAX_FILE_BYTES) {
-        return { kind: 'refusal', code: 'over_limit', message: `A file can be at most ${formatSize(MAX_FILE_BYTES)}` };
-    }
-    return answer.sizeBytes < question.offset ? { kind: 'refusal', ...new Refusal('source_changed').details } : answer;
 }
