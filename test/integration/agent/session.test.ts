@@ -13,8 +13,8 @@ beforeAll(async () => void (stack = await startTestStack()));
 afterAll(() => stopAgents().then(() => stack.stop()));
 
 async function agentDeviceIds(userId: string) {
-    const devices = await stack.db.devices.where('userId', '==', userId).where('name', '==', PC_NAME).get();
-    return devices.docs.map(({ id }) => id);
+    const devices = await stack.db.devices.where('userId', '==', userId).get();
+    return devices.docs.filter((device) => device.data().name === PC_NAME).map(({ id }) => id);
 }
 
 test('a session outlives its process in private settings with no password, until logout', async () => {
