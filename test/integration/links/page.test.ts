@@ -54,7 +54,12 @@ describe('the page', () => {
             ([, path]) => path,
         );
         expect(loaded).toEqual(['/links/assets/linkPage.css', '/links/assets/linkPage.browser.js']);
-        for (const path of loaded) expect((await fetch(stack.front.url + path)).status).toBe(200);
+        for (const path of loaded) {
+            const asset = await fetch(stack.front.url + path);
+            expect(asset.status).toBe(200);
+            // One careless import would bring the whole schema library to every recipient.
+            expect((await bodyOf(asset)).length).toBeLessThan(20_000);
+        }
     });
 
     test('also works behind a proxy that passes its path on, and with a final slash', async () => {

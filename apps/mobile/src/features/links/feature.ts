@@ -29,6 +29,12 @@ export const linksFeature: Feature = {
             component: CreateLinkPage,
             allowed: forStaff,
         },
-        { name: 'LinkDetail', title: 'Link', path: 'link/:linkId', component: LinkDetailPage, allowed: forStaff },
+        {
+            name: 'LinkDetail',
+            title: 'Link Detail',
+            path: 'link/:linkId',
+            component: LinkDetailPage,
+            allowed: forStaff,
+        },
     ],
 };

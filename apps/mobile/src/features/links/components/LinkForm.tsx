@@ -19,12 +19,12 @@ export function LinkForm({
     const field = { control: form.control, onSubmitEditing: online ? form.submit : undefined };
     return (
         <>
-            <Section title="Who can download">
+            <Section title="Limits">
                 <FormText
                     control={form.control}
                     name="password"
                     label="Password (optional)"
-                    hint="Without one, anyone who has the link can download"
+                    hint="Without one, the link alone opens the file"
                     secret
                     autoComplete="new-password"
                     returnKeyType="next"

@@ -20,24 +20,20 @@ interface LinkRowProps {
 
 export function LinkRow({ link, onOpen, onRevoke }: LinkRowProps): ReactElement {
     const now = useLinkClock();
-    const unfinished = link.downloads - link.deliveries;
-    const revoke = isRevocable(link, now) && (
-        <View style={styles.action}>
-            <RevokeButton link={link} compact onPress={() => onRevoke(link)} />
-        </View>
-    );
+    const { downloads, deliveries } = link;
+    const revoke = isRevocable(link, now) && <RevokeButton link={link} compact onPress={() => onRevoke(link)} />;
     return (
         <ListRow
             {...fileKind(link.fileName)}
             title={link.fileName}
             detail={linkSummary(link, now)}
-            actions={revoke}
+            actions={revoke && <View style={styles.action}>{revoke}</View>}
             onPress={() => onOpen(link)}
         >
             <Row wrap style={styles.pills}>
                 <LinkStatePill link={link} />
-                {link.deliveries > 0 && <Pill label={`${link.deliveries} delivered`} tone="brand" />}
-                {unfinished > 0 && <Pill label={`${unfinished} unfinished`} tone="warning" />}
+                {downloads > 0 && deliveries === downloads && <Pill label="Delivered" tone="brand" />}
+                {deliveries < downloads && <Pill label={`${deliveries} of ${downloads} delivered`} tone="warning" />}
             </Row>
         </ListRow>
     );

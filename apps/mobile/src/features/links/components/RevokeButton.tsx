@@ -2,17 +2,23 @@ import type { ShareLink } from '@stowgate/shared';
 import type { ReactElement } from 'react';
 
 import { useOnline } from '../../../app/state/services';
-import { Button } from '../../../components/Button';
+import { Button, IconButton } from '../../../components/Button';
+import { useIsWide } from '../../../styles/useIsWide';
 
 interface RevokeButtonProps {
     link: ShareLink;
+    /** For a row, where a phone has room for only the icon. */
     compact?: boolean;
     onPress: () => void;
 }
 
-export function RevokeButton({ link, ...button }: RevokeButtonProps): ReactElement {
-    const online = useOnline();
-    return (
-        <Button {...button} label="Revoke" spokenLabel={`Revoke ${link.fileName}`} kind="danger" disabled={!online} />
+export function RevokeButton({ link, compact, onPress }: RevokeButtonProps): ReactElement {
+    const isWide = useIsWide();
+    const button = { kind: 'danger', disabled: !useOnline(), onPress } as const;
+    const spokenLabel = `Revoke ${link.fileName}`;
+    return compact && !isWide ? (
+        <IconButton {...button} label={spokenLabel} icon="link-variant-off" />
+    ) : (
+        <Button {...button} label="Revoke" spokenLabel={spokenLabel} compact />
     );
 }

@@ -37,7 +37,6 @@ export function LinkDetailPage(): ReactElement {
                     <LinkStatePill link={link} />
                 </FileHeading>
                 <Facts facts={facts} />
-                {revocable && <RevokeButton link={link} onPress={() => setRevoking(true)} />}
             </Section>
             <Words role="heading" aria-level={2} size="overline" color="secondary" style={styles.listTitle}>
                 Downloads
@@ -45,7 +44,11 @@ export function LinkDetailPage(): ReactElement {
         </View>
     );
     return (
-        <Page {...HEADER} layout="list">
+        <Page
+            {...HEADER}
+            layout="list"
+            actions={revocable && <RevokeButton link={link} onPress={() => setRevoking(true)} />}
+        >
             <DataList
                 source={downloads}
                 header={summary}

@@ -7,15 +7,15 @@ import type { ServerParts } from '../../../parts';
 import { logTransfer } from '../../audit/application/eventLog';
 import { LinkRefusal } from '../domain/linkRefusal';
 import { afterWrongPassword } from '../domain/passwordTries';
-import { grantTokenOf, hashOfToken } from '../domain/tokens';
+import { grantTokenOf, hashOfPress, hashOfToken, newToken } from '../domain/tokens';
 import { findLink, requireServing } from './findLink';
 
 const DOUBLE_CLICK_MS = 2_000;
 
 interface Press {
     linkToken: string;
-    /** From the page's form, so the same for both clicks of a double click. */
-    pressToken: string;
+    /** From the page's form, so the same for both clicks of a double click. A script need not send one. */
+    pressToken: string | null;
     password: string;
     ip: string;
 }
@@ -58,14 +58,11 @@ export async function pressDownload(parts: ServerParts, press: Press): Promise<G
     });
 }
 
-function hashOfPress({ linkToken, pressToken }: Press): string {
-    return hashOfToken(linkToken + pressToken);
-}
-
 /** The grant that this press already has, if it is a second click, or a retry after a reply that never came. */
 async function repeatedGrant({ db }: ServerParts, link: ShareLink, press: Press, at: Date): Promise<string | null> {
-    if (link.downloads === 0 || link.state === 'revoked' || link.stoppedBy) return null;
-    const { docs } = await db.linkDownloads.where('pressHash', '==', hashOfPress(press)).get();
+    const { linkToken, pressToken } = press;
+    if (pressToken === null || link.downloads === 0 || link.state === 'revoked' || link.stoppedBy) return null;
+    const { docs } = await db.linkDownloads.where('pressHash', '==', hashOfPress(linkToken, pressToken)).get();
     const [last] = docs.map((download) => download.data()).sort((a, b) => b.serial - a.serial);
     if (!last) return null;
 
@@ -73,7 +70,7 @@ async function repeatedGrant({ db }: ServerParts, link: ShareLink, press: Press,
     const isUnused = last.spentBytes === 0 && !last.deliveredAt && ageMs < GRANT_LIFE_MS;
     if (ageMs >= DOUBLE_CLICK_MS && !isUnused) return null;
     await db.linkDownloads.doc(last.id).update({ restartUntil: new Date(at.getTime() + MINUTE_MS) });
-    return grantTokenOf(press.linkToken, press.pressToken, last.serial);
+    return grantTokenOf(linkToken, pressToken, last.serial);
 }
 
 async function countDownload(
@@ -87,7 +84,8 @@ async function countDownload(
     const at = clock.now();
     const serial = link.downloads + 1;
     const counted = { ...link, downloads: serial };
-    const grantToken = grantTokenOf(press.linkToken, press.pressToken, serial);
+    const pressToken = press.pressToken ?? newToken();
+    const grantToken = grantTokenOf(press.linkToken, pressToken, serial);
     const id = hashOfToken(grantToken);
 
     const batch = db.firestore.batch();
@@ -106,7 +104,7 @@ async function countDownload(
         createdBy,
         linkId: link.id,
         serial,
-        pressHash: hashOfPress(press),
+        pressHash: hashOfPress(press.linkToken, pressToken),
         at,
         activeAt: at,
         spentBytes: 0,

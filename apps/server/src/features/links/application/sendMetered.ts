@@ -22,7 +22,7 @@ export async function sendMetered(
     parts: ServerParts,
     grant: Grant,
     { range, pieces, receipted }: Shipment,
-    write: (bytes: Uint8Array) => Promise<void>,
+    write: (slice: Uint8Array, isLast: boolean) => Promise<void>,
 ): Promise<void> {
     const stepBytes = Math.max(CHUNK_BYTES, Math.ceil(grant.link.sizeBytes / MAX_STEPS_PER_FILE));
     let paidTo = range.start;
@@ -44,7 +44,7 @@ export async function sendMetered(
                 const isDue = parts.clock.now().getTime() - paidAtMs >= PROGRESS_EVERY_MS;
                 if (isDue || sentTo + slice.length > paidTo) await payTo(Math.min(sentTo + stepBytes, range.end), true);
                 offeredTo += slice.length;
-                await write(slice);
+                await write(slice, offeredTo === range.end);
                 sentTo = offeredTo;
             }
         }

@@ -18,6 +18,10 @@ export function hashOfToken(token: string): string {
     return derivedId('link token', token);
 }
 
+export function hashOfPress(linkToken: string, pressToken: string): string {
+    return derivedId('link press', linkToken, pressToken);
+}
+
 /** Derived, so that the second click of a double click can be given the grant that no document holds. */
 export function grantTokenOf(linkToken: string, pressToken: string, serial: number): string {
     return createHmac('sha256', linkToken).update(`${pressToken}/${serial}`).digest().toString('hex', 0, TOKEN_BYTES);

@@ -18,7 +18,7 @@ const LAYOUT = `<!doctype html>
         <%~ it.body %>
         <p class="notice" id="unfinished"<% if (!it.unfinishedPath) { %> hidden<% } %>>
             Your last download has not finished.
-            <a id="restart" href="<%= it.unfinishedPath ?? '' %>">Start it again</a>, which does not count as another.
+            <a id="restart" href="<%= it.unfinishedPath ?? '' %>">Start it again</a> without using another download.
         </p>
     </main>
     <footer><img src="<%= it.logoUrl %>" alt="" width="24" height="24">Sent with Stowgate</footer>
@@ -33,7 +33,7 @@ const DOWNLOAD = `<% layout('@layout') %>
 <div class="file">
     <span class="tile"><%~ it.fileName === null ? it.icons.lock : it.icons.file %></span>
     <div>
-        <p class="name" id="name"><%= it.fileName ?? 'Protected by a password' %></p>
+        <p class="name" id="name"><%= it.fileName ?? 'Protected file' %></p>
         <p class="detail"><%= it.size %></p>
     </div>
 </div>
