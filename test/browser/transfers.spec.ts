@@ -106,6 +106,7 @@ test('transfers are paused, cancelled and retried, and so is space that another 
     await expect(entry(page, 'report.pdf')).toBeVisible();
     await uploadFiles(page, [await onDisk(longName, CHUNK_BYTES + MB), await onDisk('Drawings.zip', THREE_CHUNKS)]);
     await expect(page.getByText('96.1 MB reserved for uploads')).toBeVisible();
+    await checkScreen(page, 'transfers-button');
     await uploadFiles(page, [await onDisk('Budget.xlsx', 4 * MB)]);
     await openTransfers(page);
     await expect(row(page, 'Budget.xlsx')).toContainText('Not enough space');

@@ -9,9 +9,9 @@ export interface Offer extends StreamedFile {
     url: string;
 }
 
-export type PageMessage = Uint8Array | 'end' | 'abort';
+export type PageMessage = Uint8Array | 'ping' | 'end' | 'abort';
 
 /** The page sends one piece for each `more`, so it never runs ahead of the disk. */
-export type WorkerMessage = 'ready' | 'more' | 'cancelled';
+export type WorkerMessage = 'ready' | 'more' | 'pong' | 'cancelled';
 
 export const STREAM_PATH = 'streamed-download/';

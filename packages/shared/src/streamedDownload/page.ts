@@ -3,6 +3,7 @@ import { STREAM_PATH, type Offer, type PageMessage, type StreamedFile, type Work
 
 // A browser stops a service worker after 30 s without an event.
 const KEEP_AWAKE_MS = 10_000;
+const MAX_UNANSWERED_PINGS = 3;
 const START_WITHIN_MS = 30_000;
 // Removing the frame sooner can cancel a short download that the browser has not yet taken over.
 const FRAME_LINGER_MS = 10_000;
@@ -22,9 +23,20 @@ export async function openStreamedDownload(workerUrl: string, file: StreamedFile
     const url = `${scope}${STREAM_PATH}${crypto.randomUUID()}`;
     const frame = Object.assign(document.createElement('iframe'), { hidden: true, src: url });
     const demand = createDemand();
-    const keepAwake = setInterval(() => worker.postMessage(null), KEEP_AWAKE_MS);
+    const keepAwake = setInterval(ping, KEEP_AWAKE_MS);
     const startDeadline = setTimeout(() => end('abort', cannotStream()), START_WITHIN_MS);
     const abort = (): void => end('abort');
+    let unansweredPings = 0;
+
+    /** A browser may stop the worker all the same, and its port then falls silent. */
+    function ping(): void {
+        worker.postMessage(null);
+        port.postMessage('ping' satisfies PageMessage);
+        unansweredPings += 1;
+        if (unansweredPings > MAX_UNANSWERED_PINGS) {
+            end('abort', new Refusal('local_failure', 'The browser stopped this download. Try again'));
+        }
+    }
 
     function end(last: PageMessage, reason = new Refusal('cancelled')): void {
         port.postMessage(last);
@@ -36,6 +48,8 @@ export async function openStreamedDownload(workerUrl: string, file: StreamedFile
     }
 
     port.onmessage = ({ data }: MessageEvent<WorkerMessage>) => {
+        unansweredPings = 0;
+        if (data === 'pong') return;
         if (data === 'ready') return document.body.append(frame);
         if (data === 'cancelled') return abort();
         clearTimeout(startDeadline);

@@ -36,6 +36,7 @@ function streamFrom(port: MessagePort, sizeBytes: number | undefined): ReadableS
                         passedBytes += data.length;
                         return stream.enqueue(data);
                     }
+                    if (data === 'ping') return port.postMessage('pong' satisfies WorkerMessage);
                     port.close();
                     if (data === 'end' && passedBytes === (sizeBytes ?? passedBytes)) stream.close();
                     else stream.error(new Error('The download did not finish'));

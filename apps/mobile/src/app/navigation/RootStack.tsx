@@ -12,16 +12,17 @@ import { TabBar } from './TabBar';
 const Stack = createStackNavigator<ParamList>();
 const Tabs = createBottomTabNavigator();
 
-const EVERY_NAVIGATOR = {
-    screenLayout: ({ children }: PropsWithChildren): ReactElement => <FocusedOnly>{children}</FocusedOnly>,
-    // Detaching is `display: none` in a browser, which loses a list's scroll position.
-    detachInactiveScreens: Platform.OS !== 'web',
-};
+const screenLayout = ({ children }: PropsWithChildren): ReactElement => <FocusedOnly>{children}</FocusedOnly>;
+// Detaching is `display: none` in a browser, which loses a list's scroll position.
+const detachPreviousScreen = Platform.OS !== 'web';
 
 export function RootStack(): ReactElement {
     const screens = useAllowed(SCREENS);
     return (
-        <Stack.Navigator {...EVERY_NAVIGATOR} screenOptions={{ headerShown: false, cardStyle: styles.fill }}>
+        <Stack.Navigator
+            screenLayout={screenLayout}
+            screenOptions={{ headerShown: false, cardStyle: styles.fill, detachPreviousScreen }}
+        >
             <Stack.Screen name="Home" component={HomeTabs} />
             {screens.map(({ name, component, title }) => (
                 <Stack.Screen key={name} name={name} component={component} options={{ title }} />
@@ -35,9 +36,8 @@ function HomeTabs(): ReactElement {
     const tabs = useAllowed(TABS);
     return (
         <Tabs.Navigator
-            {...EVERY_NAVIGATOR}
+            screenLayout={screenLayout}
             backBehavior="fullHistory"
-
             screenOptions={{ headerShown: false }}
             tabBar={({ state, navigation }) =>
                 !isWide && (

@@ -4,11 +4,11 @@ import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import type { Job, Transfer } from '../model/transfer';
 import type { QueueSummary } from './summary';
 
-const DOWNLOAD = { noun: 'download', doing: 'Downloading', done: 'Downloaded' };
+const DOWNLOAD = { noun: 'Download', doing: 'Downloading', done: 'Downloaded' };
 
 const WORDS: Record<Job['kind'], typeof DOWNLOAD> = {
-    upload: { noun: 'upload', doing: 'Uploading', done: 'Uploaded' },
-    copy: { noun: 'copy', doing: 'Copying', done: 'Copied' },
+    upload: { noun: 'Upload', doing: 'Uploading', done: 'Uploaded' },
+    copy: { noun: 'Copy', doing: 'Copying', done: 'Copied' },
     download: DOWNLOAD,
     pcDownload: DOWNLOAD,
 };
@@ -21,13 +21,13 @@ export function amountOf({ bytesDone, bytesTotal }: { bytesDone: number; bytesTo
 
 export function describeTransfer(transfer: Transfer, online: boolean): string {
     const { noun, doing, done } = WORDS[transfer.job.kind];
-    const { state, bytesTotal, endedMs } = transfer;
+    const { state, bytesDone, bytesTotal, endedMs } = transfer;
     const ended = endedMs !== null && formatDateTime(new Date(endedMs));
     switch (state) {
         case 'queued':
         case 'running':
             if (!online) return joined(['Waiting for a connection', amountOf(transfer)]);
-            return joined([state === 'queued' ? `Waiting to ${noun}` : doing, amountOf(transfer)]);
+            return joined([state === 'running' ? doing : bytesDone === 0 && noun, amountOf(transfer)]);
         case 'paused':
             return amountOf(transfer);
         case 'needsFile':

@@ -7,6 +7,7 @@ import { ConfirmDialog } from '../../../components/Dialog';
 import { EmptyState } from '../../../components/EmptyState';
 import { Notice } from '../../../components/Notice';
 import { Page } from '../../../components/Page';
+import { Words } from '../../../components/Words';
 import { space } from '../../../styles/tokens';
 import { QueueControls } from '../components/QueueControls';
 import { TransferRow } from '../components/TransferRow';
@@ -27,13 +28,18 @@ export function TransfersPage(): ReactElement {
             {elsewhere.uploads.length > 0 && (
                 <UploadsElsewhere uploads={elsewhere.uploads} disabled={!online} onCancel={elsewhere.cancel} />
             )}
+            {elsewhere.uploads.length > 0 && transfers.length > 0 && (
+                <Words role="heading" aria-level={2} size="overline" color="secondary" style={styles.ownTitle}>
+                    On this device
+                </Words>
+            )}
         </View>
     );
     return (
         <Page
             layout="list"
             icon="swap-vertical"
-            overline="This device"
+            overline="Your files"
             title="Transfers"
             subtitle={describeQueue(summary)}
         >
@@ -65,4 +71,5 @@ export function TransfersPage(): ReactElement {
 
 const styles = StyleSheet.create({
     header: { gap: space.sm, paddingVertical: space.xs },
+    ownTitle: { paddingHorizontal: space.xs, paddingTop: space.sm },
 });
