@@ -87,6 +87,16 @@ describe('Emergency Lock', () => {
         expect((await stack.parts.auth.getUser(userId)).disabled).toBe(false);
     });
 
+    test('a closed app is told of the lock only while it lasts, and an unknown session is told nothing', async () => {
+        const { id: userId, client } = await company.addUser('kim');
+        const { sessionId } = await client.session.claims();
+        const reasonFor = async (id: string) => (await stack.post('whySessionEnded', { sessionId: id })).result.endedBy;
+        await admin.call('lockUser', { userId });
+        expect([await reasonFor(sessionId), await reasonFor(randomUUID())]).toEqual(['locked', 'signed_out']);
+        await admin.call('unlockUser', { userId });
+        expect(await reasonFor(sessionId)).toBe('signed_out');
+    });
+
     test('someone whose Firebase account is gone is locked and unlocked all the same', async () => {
         const cat = await company.addUser('cat');
         await stack.parts.auth.deleteUser(cat.id);
@@ -124,6 +134,15 @@ describe('creating and editing', () => {
         const form = newUser('wrong', wrong);
         expect(await refusalOf(admin.call('createUser', form))).toMatchObject({ field, message });
         expect((await stack.db.users.doc(form.userId).get()).exists).toBe(false);
+    });
+
+    test('a second try with other details is refused, not passed off as saved', async () => {
+        const form = newUser('twice');
+        await admin.call('createUser', form);
+        for (const altered of [{ name: 'Other' }, { password: 'Another-one-1' }]) {
+            const refusal = await refusalOf(admin.call('createUser', { ...form, ...altered }));
+            expect(refusal.message).toContain('An earlier try already created New Person');
+        }
     });
 
     test('a changed user ID signs in, and frees the old one', async () => {

@@ -5,6 +5,7 @@ import { addNetworkStateListener } from 'expo-network';
 
 import { appSettingsSchema, type AppSettings } from '../config/appSettings';
 import { deviceIdentity } from './deviceIdentity';
+import { followLastSession } from './lastSession';
 import { createListCache, type ListCache } from './listCache';
 import { listStorage } from './listStorage';
 import { tokenPersistence } from './tokenPersistence';
@@ -39,5 +40,6 @@ async function connectRemembering(settings: AppSettings): Promise<Client> {
     const current = knownConfig ? client.currentConfig() : Promise.resolve(client.config);
     current.then((config) => AsyncStorage.setItem(key, JSON.stringify(config))).catch(client.connectivity.check);
     addNetworkStateListener(() => void client.connectivity.check());
+    followLastSession(client);
     return client;
 }

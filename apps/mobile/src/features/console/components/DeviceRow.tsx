@@ -1,4 +1,4 @@
-import { DEVICE_STATE_LABELS, type Device } from '@stowgate/shared';
+import type { Device } from '@stowgate/shared';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,12 +7,11 @@ import { ConfirmDialog } from '../../../components/Dialog';
 import { ListRow } from '../../../components/ListRow';
 import { Pill } from '../../../components/Pill';
 import { Row } from '../../../components/Row';
-import { space, type Tone } from '../../../styles/tokens';
+import { space } from '../../../styles/tokens';
+import { DEVICE_STATE_PILLS } from '../../auth/components/deviceLook';
 import { deviceLine } from '../domain/deviceWording';
 import { useConsoleCall } from '../hooks/useConsoleCall';
 import { useDeviceDecision } from '../hooks/useDeviceDecision';
-
-const STATE_TONES: Record<Device['state'], Tone> = { pending: 'warning', approved: 'success', rejected: 'danger' };
 
 /** A device with whatever can be decided about it in its present state. */
 export function DeviceRow({ device }: { device: Device }): ReactElement {
@@ -31,7 +30,7 @@ export function DeviceRow({ device }: { device: Device }): ReactElement {
                 <ListRow {...deviceLine(device)} />
             </View>
             <Row wrap style={styles.decisions}>
-                <Pill label={DEVICE_STATE_LABELS[state]} tone={STATE_TONES[state]} />
+                <Pill {...DEVICE_STATE_PILLS[state]} />
                 {state === 'pending' && (
                     <Button {...named('Reject')} {...small} kind="danger" onPress={() => decide('rejected')} />
                 )}

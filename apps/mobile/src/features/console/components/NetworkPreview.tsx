@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useAnswer } from '../../../app/state/useAnswer';
 import { Awaiting } from '../../../components/EmptyState';
 import { ListRow } from '../../../components/ListRow';
+import { LocationCredit } from '../../../components/LocationCredit';
 import { Notice } from '../../../components/Notice';
 import { Pill } from '../../../components/Pill';
 import { Words } from '../../../components/Words';
@@ -36,10 +37,11 @@ export function NetworkPreview({ withoutSiteId }: { withoutSiteId?: string }): R
                         <ListRow
                             title={userName}
                             detail={`${ip} · ${location} · ${formatDate(at)}`}
-                            status={<Pill tone="warning" label={countOf(count, 'time')} />}
+                            badge={<Pill tone="warning" label={countOf(count, 'time')} />}
                         />
                     )}
                 />
+                {refused.length > 0 && <LocationCredit />}
             </View>
         </>
     );

@@ -1,8 +1,7 @@
-import { DEVICE_TYPE_LABELS, formatDateTime, type Device, type DeviceType } from '@stowgate/shared';
+import { DEVICE_TYPE_LABELS, formatDateTime, type Device } from '@stowgate/shared';
 
 import type { IconName } from '../../../components/Icon';
-
-const DEVICE_ICONS: Record<DeviceType, IconName> = { ios: 'apple', android: 'android', pc: 'monitor' };
+import { DEVICE_ICONS } from '../../auth/components/deviceLook';
 
 export function deviceLine(device: Device & { owner?: string }): { icon: IconName; title: string; detail: string } {
     const { name, type, state, owner, createdAt, lastSeenAt } = device;

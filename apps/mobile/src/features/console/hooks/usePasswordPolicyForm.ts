@@ -16,12 +16,13 @@ const formSchema = z.object({
     pwHistory: typedNumber.pipe(pwHistory),
 });
 type TypedRules = z.input<typeof formSchema>;
+type Rules = z.output<typeof formSchema>;
 
-export function usePasswordPolicyForm(): SchemaForm<TypedRules, z.output<typeof formSchema>> {
+export function usePasswordPolicyForm(): SchemaForm<TypedRules, Rules> {
     const { company } = useAccount();
     const call = useConsoleCall();
-    const stored: Partial<TypedRules> = Object.fromEntries(
-        formSchema.keyof().options.map((rule) => [rule, String(company[rule])]),
+    const stored = Object.fromEntries(formSchema.keyof().options.map((rule) => [rule, String(company[rule])]));
+    return useLiveForm<TypedRules, Rules>(formSchema, stored, (rules) =>
+        call('setPolicy', rules, 'Password policy saved'),
     );
-    return useLiveForm(formSchema, stored, (rules) => call('setPolicy', rules, 'Password policy saved'));
 }

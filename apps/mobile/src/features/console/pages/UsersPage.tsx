@@ -29,7 +29,7 @@ function userLine({ name, loginId, role, groupName, standing, isBarred }: UserRo
         ...ROLE_TILES[role],
         title: name,
         detail: detail.filter(Boolean).join(' · '),
-        status: isBarred && <Pill {...standing} />,
+        badge: isBarred && <Pill {...standing} />,
     };
 }
 

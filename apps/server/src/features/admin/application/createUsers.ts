@@ -1,11 +1,14 @@
-import type { NewUser } from '@stowgate/shared';
+import { isDeepStrictEqual } from 'node:util';
+
+import { profileSchema, Refusal, type NewUser, type User } from '@stowgate/shared';
 
 import type { Caller } from '../../../api/caller';
 import { readAll } from '../../../infrastructure/database';
+import { passwordMatches } from '../../../infrastructure/passwordHash';
 import type { ServerParts } from '../../../parts';
 import { ownedBy } from '../domain/ownership';
 import { createMissingAccounts } from '../infrastructure/firebaseAccounts';
-import { changeAsAdmin } from './change';
+import { changeAsAdmin, type Change } from './change';
 import { readGroupsOf, requireFittingRoleAndGroup, requireFreeLoginIds } from './checkProfiles';
 import { prepareAccount, writeAccount } from './newAccount';
 import { requireUnusedIds } from './requireUnusedIds';
@@ -17,7 +20,12 @@ export async function createUsers(parts: ServerParts, caller: Caller, newUsers: 
 
     const users = await changeAsAdmin(parts, caller, async (change) => {
         const stored = await readAll(change.transaction, refs);
-        const madeEarlier = stored.flatMap((user) => (user ? ownedBy(change.company, user) : []));
+        const madeEarlier = await Promise.all(
+            newUsers.flatMap((request, index) => {
+                const user = stored[index];
+                return user ? requireSameRequest(parts, change, ownedBy(change.company, user), request) : [];
+            }),
+        );
         const fresh = accounts.filter((_account, index) => !stored[index]);
         const freshUsers = fresh.map(({ user }) => user);
         const freshIds = freshUsers.map(({ id }) => id);
@@ -33,4 +41,17 @@ export async function createUsers(parts: ServerParts, caller: Caller, newUsers: 
         return [...madeEarlier, ...freshUsers];
     });
     await createMissingAccounts(parts.auth, users);
+}
+
+/** After a lost reply the form may have been changed, and its admin must not believe that the changes were saved. */
+async function requireSameRequest(
+    { db }: ServerParts,
+    { transaction }: Change,
+    user: User,
+    request: NewUser,
+): Promise<User> {
+    const firstHash = (await transaction.get(db.credentials.doc(user.id))).data()?.hashes.at(-1);
+    const sameProfile = isDeepStrictEqual(profileSchema.parse(user), profileSchema.parse(request));
+    if (sameProfile && firstHash && (await passwordMatches(firstHash, request.password))) return user;
+    throw new Refusal('conflict', `An earlier try already created ${user.name}. Open them in Users to make changes`);
 }
