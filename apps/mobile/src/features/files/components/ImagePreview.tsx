@@ -52,9 +52,8 @@ const Picture = memo(function Picture({ file, copy, onFailure }: Omit<PreviewPro
             accessibilityLabel={`Preview of ${file.name}`}
             source={{ uri: copy.uri() }}
             resizeMode="contain"
-            // Android decodes a picture at the size of its view unless told to leave room for zooming.
-            resizeMethod="resize"
-            resizeMultiplier={3}
+            // Android would otherwise decode the picture at the size of its view, and zooming would blur it.
+            resizeMethod="scale"
             onError={() => onFailure({ reason: "This image can't be shown here", advice: DOWNLOAD_INSTEAD })}
             style={styles.fill}
         />
