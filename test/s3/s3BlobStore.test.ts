@@ -14,16 +14,14 @@ import { SERVER_ASSETS_DIR } from '../support/paths';
 
 const MORE_THAN_A_PAGE = 1_010;
 
-function required(name: string, what: string) {
-    const value = process.env[`STOWGATE_S3_${name}`];
-    if (!value) throw Object.assign(new Error(`Set STOWGATE_S3_${name} to ${what}`), { stack: '' });
-    return value;
+function askFor(setting: string): never {
+    throw Object.assign(new Error(`Set ${setting}`), { stack: '' });
 }
 
 const settings = {
-    endpoint: required('ENDPOINT', 'the address of an S3-protocol store, such as http://127.0.0.1:8333'),
-    accessKeyId: required('ACCESS_KEY_ID', "the store's access key"),
-    secretAccessKey: required('SECRET_ACCESS_KEY', "the store's secret key"),
+    endpoint: process.env.STOWGATE_S3_ENDPOINT || askFor('STOWGATE_S3_ENDPOINT to the address of an S3-protocol store'),
+    accessKeyId: process.env.STOWGATE_S3_ACCESS_KEY_ID || askFor('STOWGATE_S3_ACCESS_KEY_ID'),
+    secretAccessKey: process.env.STOWGATE_S3_SECRET_ACCESS_KEY || askFor('STOWGATE_S3_SECRET_ACCESS_KEY'),
     bucket: process.env.STOWGATE_S3_BUCKET ?? 'stowgate-test',
     region: process.env.STOWGATE_S3_REGION ?? 'us-east-1',
 };
