@@ -37,8 +37,9 @@ test('check 4: the third download of a link limited to 2 is refused, and the lin
     const recipient = await newPage();
     await recipient.goto(url);
     await checkScreen(recipient, 'link-page');
-    for (const _download of [1, 2]) {
+    for (const downloadsLeft of ['1', '0']) {
         expect(await downloadFrom(recipient, () => button(recipient, 'Download').dblclick())).toEqual(file);
+        await expect(recipient.getByRole('definition').last()).toHaveText(downloadsLeft);
     }
     await button(recipient, 'Download').click();
     await expect(recipient.getByRole('heading')).toHaveText('This link has reached its download limit');

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 import { Platform, Share } from 'react-native';
 
@@ -60,6 +60,6 @@ test('the Links tab follows a link as it is made, delivered and revoked', async 
     expect(await screen.findByText('Stopped at 10%')).toBeOnTheScreen();
     expect(screen.getByText('Delivered')).toBeOnTheScreen();
     await press('Revoke Plan.pdf');
-    await press('Revoke');
+    fireEvent.press(await screen.findByLabelText('Revoke'));
     expect(await screen.findByText('Revoked')).toBeOnTheScreen();
 });
