@@ -161,7 +161,9 @@ test('check 7: a new phone waits on Device Pending, and signs in once an admin a
     }).toPass();
 
     await test.step('many requests are decided at once', async () => {
-        const devices = ['iPhone 17', 'Pixel 10', 'Unknown tablet'].map((name) => newDevice({ name, type: 'android' }));
+        const devices = ['Galaxy S26', 'Pixel 10', 'Unknown tablet'].map((name) =>
+            newDevice({ name, type: 'android' }),
+        );
         const ask = async (device) => (await stack.post('signIn', { ...ann.login, device })).status;
         for (const device of devices) await ask(device);
         await button(page, 'Review all 3 requests').click();

@@ -184,10 +184,7 @@ describe('networks', () => {
         expect(await signInResult(traveller, '::ffff:203.0.113.9')).toBe('admitted');
         expect(await signInResult(traveller, '2001:db8:1::5')).toBe('admitted');
         expect(await signInResult(traveller, '2001:db8:2::5')).toBe('network_denied');
-        const logged = await stack.db.loginEvents
-            .where('companyId', '==', company.id)
-            .where('ip', '==', '203.0.113.9')
-            .get();
+        const logged = await stack.db.loginEvents.where('ip', '==', '203.0.113.9').get();
         expect(logged.docs.map((event) => event.data().siteName)).toEqual(['Office']);
     });
 

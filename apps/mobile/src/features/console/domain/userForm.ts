@@ -66,7 +66,10 @@ export function userFieldsOf(profile: Profile | null): UserFields {
 }
 
 /** Only what was touched is sent, so that an edit undoes nothing of another admin's, and shifts no end date. */
-export function touchedProfile(stored: UserFields, typed: UserFields, values: UserValues): Partial<Profile> {
-    const touched = profileSchema.keyof().options.filter((field) => typed[field] !== stored[field]);
+export function touchedProfile(stored: UserFields, values: UserValues): Partial<Profile> {
+    const shown = fieldsSchema.parse(stored);
+    const touched = profileSchema
+        .keyof()
+        .options.filter((field) => values[field]?.valueOf() !== shown[field]?.valueOf());
     return Object.fromEntries(touched.map((field) => [field, values[field]]));
 }

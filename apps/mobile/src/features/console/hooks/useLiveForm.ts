@@ -8,9 +8,9 @@ import { useSchemaForm, type SchemaForm } from '../../../app/state/useSchemaForm
 export function useLiveForm<Typed extends FieldValues, Parsed>(
     schema: z.ZodType<Parsed, Typed>,
     stored: DefaultValues<Typed>,
-    save: (values: Parsed, typed: Typed) => Promise<unknown>,
+    save: (values: Parsed) => Promise<unknown>,
 ): SchemaForm<Typed, Parsed> {
-    const form: SchemaForm<Typed, Parsed> = useSchemaForm(schema, stored, (values) => save(values, form.getValues()));
+    const form = useSchemaForm(schema, stored, save);
     const keepDirtyValues = Object.keys(form.formState.dirtyFields).length > 0;
     const follow = useEffectEvent(() => {
         if (!form.busy) form.reset(stored, { keepDirtyValues, keepErrors: true, keepFieldsRef: true });

@@ -20,7 +20,9 @@ export function useSiteForm(site: NetworkSite | null): SiteFormModel {
     const enforced = useAccount().company.networkEnforce;
     const ownAddress = canonicalAddress(useAnswer('ownAddress', {}).answer?.address ?? '');
     const stored = { siteId, name: site?.name ?? '', ranges: site?.cidrs.join('\n') ?? '' };
-    const form = useLiveForm(siteFormSchema, stored, (_values, typed) => finishWith('saveSite', typed, 'Site saved'));
+    const form = useLiveForm(siteFormSchema, stored, (values) =>
+        finishWith('saveSite', { ...values, ranges: values.ranges.join('\n') }, 'Site saved'),
+    );
     return {
         form,
         enforced,

@@ -27,9 +27,9 @@ export function useUserForm(user: User | null): UserFormModel {
     const { id: userId, finishWith } = useEditor(user);
     const groups = useGroups().rows ?? [];
     const stored = userFieldsOf(user);
-    const form = useLiveForm(user ? userEditFormSchema : newUserFormSchema, stored, (values, typed) =>
+    const form = useLiveForm(user ? userEditFormSchema : newUserFormSchema, stored, (values) =>
         user
-            ? finishWith('updateUser', { userId, ...touchedProfile(stored, typed, values) }, 'User saved')
+            ? finishWith('updateUser', { userId, ...touchedProfile(stored, values) }, 'User saved')
             : finishWith('createUser', { userId, ...values }, 'User created'),
     );
     const [role, groupId] = useWatch({ control: form.control, name: ['role', 'groupId'] });
