@@ -13,6 +13,7 @@ export default defineConfig({
             project('integration', ['test/integration/**/*.test.ts']),
             project('faults', ['test/faults/**/*.test.ts']),
             project('s3', ['test/s3/**/*.test.ts']),
+            project('deployment', ['test/deployment/**/*.test.ts']),
             project('release', ['test/release/**/*.test.ts']),
         ],
     },

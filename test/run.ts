@@ -1,15 +1,12 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
-import os from 'node:os';
-import path from 'node:path';
 
 import { exportDevApp } from '@stowgate/dev/stack/devApp';
-import { freePort, LOOPBACK, startEmulators } from '@stowgate/dev/stack/emulators';
 import { packageBin, ROOT_DIR } from '@stowgate/dev/stack/paths';
 import { requireProgram } from '@stowgate/dev/stack/prerequisites';
 import { bundleAssets } from '@stowgate/server/scripts/bundle';
 
+import { ownEmulators } from './support/emulators';
 import { forgetIndexUsage, requireDeclaredIndexes } from './support/indexes';
 import { SERVER_ASSETS_DIR, WEB_BUILD_DIR } from './support/paths';
 
@@ -24,18 +21,6 @@ const SUITES = {
 // `npm test` runs every suite. `npm test -- browser links` runs one, and hands the rest to its runner.
 const [only, ...runnerArgs] = process.argv.slice(2);
 const chosen = only ? [only] : Object.keys(SUITES);
-
-async function ownEmulators() {
-    const stateDir = await mkdtemp(path.join(os.tmpdir(), 'stowgate-emulators-'));
-    const [authPort, firestorePort] = [await freePort(), await freePort()];
-    const emulators = await startEmulators({ stateDir, authPort, firestorePort });
-    process.env.FIREBASE_AUTH_EMULATOR_HOST = `${LOOPBACK}:${authPort}`;
-    process.env.FIRESTORE_EMULATOR_HOST = `${LOOPBACK}:${firestorePort}`;
-    return async () => {
-        await emulators.stop('SIGKILL');
-        await rm(stateDir, { recursive: true, force: true });
-    };
-}
 
 async function passes(suite) {
     if (suite === 'browser' && !process.env.KEEP_WEB_BUILD) await exportDevApp(WEB_BUILD_DIR);

@@ -11,20 +11,10 @@ import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 
 import { describeBlobStore, encrypting } from '../support/blobStoreContract';
 import { SERVER_ASSETS_DIR } from '../support/paths';
+import { S3_SETTINGS as settings } from '../support/s3';
 
 const MORE_THAN_A_PAGE = 1_010;
 
-function askFor(setting: string): never {
-    throw Object.assign(new Error(`Set ${setting}`), { stack: '' });
-}
-
-const settings = {
-    endpoint: process.env.STOWGATE_S3_ENDPOINT || askFor('STOWGATE_S3_ENDPOINT to the address of an S3-protocol store'),
-    accessKeyId: process.env.STOWGATE_S3_ACCESS_KEY_ID || askFor('STOWGATE_S3_ACCESS_KEY_ID'),
-    secretAccessKey: process.env.STOWGATE_S3_SECRET_ACCESS_KEY || askFor('STOWGATE_S3_SECRET_ACCESS_KEY'),
-    bucket: process.env.STOWGATE_S3_BUCKET ?? 'stowgate-test',
-    region: process.env.STOWGATE_S3_REGION ?? 'us-east-1',
-};
 const Bucket = settings.bucket;
 const client = createS3Client(settings);
 const bare = createS3BlobStore(settings);

@@ -8,6 +8,7 @@ import { z } from 'zod';
 export const SERVER_DIR = fileURLToPath(new URL('..', import.meta.url));
 
 const manifestSchema = z.object({ version: z.string(), dependencies: z.record(z.string(), z.string()) });
+const lockSchema = z.object({ packages: z.record(z.string(), z.object({ version: z.string().optional() })) });
 
 /** Builds what runs outside the server's bundle: `*.browser.ts` and `*.css` for browsers, `*.worker.ts` for threads. */
 export async function bundleAssets(outdir: string): Promise<void> {
@@ -30,7 +31,7 @@ export async function bundleAssets(outdir: string): Promise<void> {
 
 /** Writes a folder that a deploy can upload alone: our code in one file an entry, and the packages to install. */
 export async function bundleServer(entryPoints: { index: string; operator?: string }, outdir: string): Promise<void> {
-    const manifest = manifestSchema.parse(JSON.parse(await readFile(path.join(SERVER_DIR, 'package.json'), 'utf8')));
+    const manifest = manifestSchema.parse(await readJson('package.json'));
     const { '@stowgate/shared': _inlined, ...dependencies } = manifest.dependencies;
     await build({
         entryPoints,
@@ -51,9 +52,21 @@ export async function bundleServer(entryPoints: { index: string; operator?: stri
         type: 'module',
         main: 'index.js',
         engines: { node: '22' },
-        dependencies,
+        dependencies: await lockedVersions(Object.keys(dependencies)),
         // Later releases of these two do not load on Node 20, where the operator's commands may run.
         overrides: { '@firebase/database-compat': '2.1.7', '@firebase/database-types': '1.0.22' },
     };
     await writeFile(path.join(outdir, 'package.json'), `${JSON.stringify(deployed, null, 4)}\n`);
+}
+
+/** The workspaces' lockfile cannot go with the folder, and a range would deploy releases that no test has met. */
+async function lockedVersions(names: string[]): Promise<Record<string, string | undefined>> {
+    const { packages } = lockSchema.parse(await readJson('../../package-lock.json'));
+    const versionOf = (name: string): string | undefined =>
+        (packages[`apps/server/node_modules/${name}`] ?? packages[`node_modules/${name}`])?.version;
+    return Object.fromEntries(names.map((name) => [name, versionOf(name)]));
+}
+
+async function readJson(file: string): Promise<unknown> {
+    return JSON.parse(await readFile(path.join(SERVER_DIR, file), 'utf8'));
 }

@@ -1,7 +1,7 @@
 import { onCall, onRequest, type HttpsFunction } from 'firebase-functions/https';
 import { onSchedule, type ScheduleFunction } from 'firebase-functions/scheduler';
 
-import { routeCall } from './api/callRouter';
+import { callRouter } from './api/callRouter';
 import type { Handlers } from './api/handlers';
 import { RUNTIME } from './config/runtime';
 import { adminHandlers } from './features/admin/api/adminHandlers';
@@ -18,7 +18,7 @@ import { userImportHandlers } from './features/userImport/api/userImportHandlers
 import { sweep } from './jobs/sweep';
 import type { ServerParts } from './parts';
 
-const handlers: Partial<Handlers> = {
+const handlers: Handlers = {
     clientConfig: ({ settings }) => Promise.resolve(settings.clientConfig),
     ...adminHandlers,
     ...fileHandlers,
@@ -43,9 +43,7 @@ export function createFunctions(makeParts: () => ServerParts): ServerFunctions {
     const parts = once(makeParts);
     const blobs = once(() => blobsEndpoint(parts()));
     const links = once(() => linksEndpoint(parts()));
-    const callable = once(() =>
-        onCall({ cors: parts().settings.allowedOrigins }, (request) => routeCall(parts(), handlers, request)),
-    );
+    const callable = once(() => onCall({ cors: parts().settings.allowedOrigins }, callRouter(parts(), handlers)));
     return {
         api: onRequest(RUNTIME.api, (request, response) => callable()(request, response)),
         blobs: onRequest(RUNTIME.blobs, (request, response) => void blobs()(request, response)),

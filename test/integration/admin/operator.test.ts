@@ -1,20 +1,12 @@
-import { Readable } from 'node:stream';
-
-import { createOperatorProgram } from '@stowgate/server/operator/createOperatorProgram';
 import { collections } from '@stowgate/shared';
 import { describe, expect, test, vi } from 'vitest';
 
 import { turnOnSecondFactor } from '../../support/authenticator';
 import { newDevice } from '../../support/company';
+import { runOperator } from '../../support/operator';
 import { addSite, auditTrail, freshCompany, signInResult, stack } from './support';
 
-async function operator(args: string[], input = '') {
-    let printed = '';
-    const output = { write: (text: string) => (printed += text) };
-    const terminal = { stdin: Readable.from([input]), stdout: output, stderr: output };
-    await createOperatorProgram(() => stack.parts, terminal).parseAsync(args, { from: 'user' });
-    return { printed, password: /^Password: +(.+)$/m.exec(printed)?.[1] };
-}
+const operator = (args: string[], input = '') => runOperator(stack.parts, args, input);
 
 const creation = (code: string) =>
     `create-company --company ${code} --name Initech --admin Pat --admin-name Pat --admin-email pat@initech.example`.split(

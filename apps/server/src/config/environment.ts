@@ -4,7 +4,7 @@ const MASTER_KEY = /^([\w-]+):([A-Za-z0-9+/]{43}=)$/;
 
 const text = z.string({ error: 'is missing' }).min(1, 'is missing');
 const list = text.transform((value) => value.split(',').map((item) => item.trim()));
-const address = text
+export const webAddressSchema = text
     .pipe(z.url({ protocol: /^https?$/, error: 'is not a web address' }))
     .transform((url) => url.replace(/\/+$/, ''));
 
@@ -28,10 +28,10 @@ const secretsSchema = z.object({
 const environmentSchema = secretsSchema.extend({
     GCLOUD_PROJECT: text,
     STOWGATE_WEB_API_KEY: text,
-    STOWGATE_BLOBS_URL: address,
-    STOWGATE_LINKS_URL: address,
-    STOWGATE_ALLOWED_ORIGINS: list.pipe(z.array(address)),
-    STOWGATE_S3_ENDPOINT: address,
+    STOWGATE_BLOBS_URL: webAddressSchema,
+    STOWGATE_LINKS_URL: webAddressSchema,
+    STOWGATE_ALLOWED_ORIGINS: list.pipe(z.array(webAddressSchema)),
+    STOWGATE_S3_ENDPOINT: webAddressSchema,
     STOWGATE_S3_BUCKET: text,
     STOWGATE_S3_REGION: text.default('us-east-1'),
     STOWGATE_PROXY_HOPS: text
@@ -39,8 +39,8 @@ const environmentSchema = secretsSchema.extend({
         .transform(Number)
         .default(1),
     STOWGATE_LOCATION_DIR: text.optional(),
-    STOWGATE_AUTH_URL: address.optional(),
-    STOWGATE_FIRESTORE_URL: address.optional(),
+    STOWGATE_AUTH_URL: webAddressSchema.optional(),
+    STOWGATE_FIRESTORE_URL: webAddressSchema.optional(),
 });
 
 /** The settings that belong in Secret Manager. */

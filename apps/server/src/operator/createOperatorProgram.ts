@@ -1,11 +1,14 @@
 import { Command } from 'commander';
 
 import type { ServerParts } from '../parts';
+import { addCheck } from './commands/checkCommand';
 import { addCreateCompany } from './commands/createCompanyCommand';
 import { addRecoverAdmin } from './commands/recoverAdminCommand';
+import { addRotateKey } from './commands/rotateKeyCommand';
+import { addVerify } from './commands/verifyCommand';
 import type { Terminal } from './context';
 
-const COMMANDS = [addCreateCompany, addRecoverAdmin];
+const COMMANDS = [addCreateCompany, addRecoverAdmin, addCheck, addVerify, addRotateKey];
 
 /** `parseAsync` rejects instead of ending the process, so the entry point decides how to exit. */
 export function createOperatorProgram(

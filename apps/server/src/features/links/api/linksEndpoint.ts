@@ -1,8 +1,7 @@
 import { MINUTE_MS } from '@stowgate/shared';
 import express, { type Express, type RequestHandler } from 'express';
-import { ipKeyGenerator, rateLimit } from 'express-rate-limit';
 
-import { callerAddress } from '../../../api/address';
+import { limitEachAddress } from '../../../api/rateLimit';
 import type { ServerParts } from '../../../parts';
 import { publicAddress } from '../domain/addresses';
 import { LinkRefusal } from '../domain/linkRefusal';
@@ -42,8 +41,8 @@ export function linksEndpoint(parts: ServerParts): Express {
     for (const name of Object.values(PAGE_ASSETS)) {
         routes.get(`/assets/${name}`, (_request, response) => response.sendFile(name, { root: settings.assetsDir }));
     }
-    routes.use('/grants', limitEachAddress(parts, GRANT_REQUESTS_PER_MINUTE), grantRoutes(parts));
-    routes.use(limitEachAddress(parts, PAGE_REQUESTS_PER_MINUTE), pageRoutes(parts));
+    routes.use('/grants', limitedTo(parts, GRANT_REQUESTS_PER_MINUTE), grantRoutes(parts));
+    routes.use(limitedTo(parts, PAGE_REQUESTS_PER_MINUTE), pageRoutes(parts));
 
     // Some proxies pass the path of `linksUrl` on, and others strip it.
     const mountPaths = [publicAddress(settings, '').pathname, '/'];
@@ -56,15 +55,7 @@ export function linksEndpoint(parts: ServerParts): Express {
     return app.use((_request, _response, next) => next(new LinkRefusal('unknown'))).use(refusalHandler(parts));
 }
 
-/** Counted in each instance's memory, so that a flood costs no database reads. */
-function limitEachAddress({ settings }: ServerParts, limit: number): RequestHandler {
-    return rateLimit({
-        limit,
-        windowMs: MINUTE_MS,
-        legacyHeaders: false,
-        keyGenerator: (request) => ipKeyGenerator(callerAddress(request, settings.proxyHops)),
-        handler: (_request, _response, next) => next(new LinkRefusal('too_many_requests', MINUTE_MS)),
-        // The endpoint is built once, during its first request.
-        validate: { creationStack: false },
-    });
+function limitedTo({ settings }: ServerParts, perMinute: number): RequestHandler {
+    const count = limitEachAddress(settings, perMinute, () => new LinkRefusal('too_many_requests', MINUTE_MS));
+    return (request, _response, next) => count(request).then(next);
 }
