@@ -23,7 +23,7 @@ function recount(events, from) {
     const inside = events.filter(({ at }) => at >= from);
     const logins = inside.filter((event) => event.result);
     const successes = logins.filter(({ result }) => result === 'success');
-    const failed = logins.filter(({ result }) => result !== 'success' && result !== 'code_required');
+    const failed = logins.filter(({ result }) => !['success', 'code_required', 'device_pending'].includes(result));
     const moved = (direction) => inside.filter((event) => event.direction === direction);
     const bytes = (direction) => moved(direction).reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
     const distinct = (rows, key) => new Set(rows.map((row) => row[key]).filter(Boolean)).size;

@@ -91,6 +91,21 @@ describe('the gate', () => {
         expect(await outcome(dan)).toBe('success');
     });
 
+    test('every poll of a waiting device is logged, and only its request and its rejection are failed logins', async () => {
+        const { admin } = await newCompany(stack);
+        await admin.call('setPolicy', { deviceMode: 'approval' });
+        const device = newDevice();
+        for (let poll = 0; poll < 3; poll += 1) await attempt(admin, { device });
+        await admin.call('decideDevices', { deviceIds: [(await devicesOf(admin))[1].id], decision: 'rejected' });
+        await attempt(admin, { device });
+
+        expect((await loginsOf(admin)).map((event) => event.result).join(' ')).toBe(
+            'success device_denied device_pending device_pending device_denied',
+        );
+        const { failures } = await admin.call('dashboard', { period: '24h' });
+        expect(failures).toEqual([{ result: 'device_denied', count: 2 }]);
+    });
+
     test("a guest's access ends on their date", async () => {
         const guest = await company.addUser('gus', { role: 'guest' });
         stack.clock.advance(91 * DAY_MS);

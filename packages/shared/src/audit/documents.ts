@@ -21,11 +21,16 @@ export const loginResultSchema = z.enum([
     'password_expired',
     'bad_code',
     'code_required',
+    'device_pending',
 ]);
 export type LoginResult = z.output<typeof loginResultSchema>;
 
-/** Being asked for a code is the ordinary first half of a sign-in, and so no failure. */
-export const LOGIN_FAILURES: LoginResult[] = loginResultSchema.exclude(['success', 'code_required']).options;
+/** Being asked for a code is the first half of a sign-in, and a device that still waits was counted when it first asked. */
+export const LOGIN_FAILURES: LoginResult[] = loginResultSchema.exclude([
+    'success',
+    'code_required',
+    'device_pending',
+]).options;
 
 const loginEventSchema = eventSchema.extend({
     userId: idSchema.nullable(),

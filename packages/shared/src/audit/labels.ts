@@ -14,6 +14,7 @@ export const LOGIN_RESULT_LABELS: Record<LoginResult, string> = {
     password_expired: 'Password expired',
     bad_code: 'Wrong code',
     code_required: 'Code asked for',
+    device_pending: 'Still pending',
 };
 
 export const DIRECTION_LABELS: Record<Direction, string> = { upload: 'Upload', download: 'Download' };

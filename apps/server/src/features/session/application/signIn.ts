@@ -15,7 +15,7 @@ import { retryLostRaces } from '../../../infrastructure/contention';
 import type { ServerParts } from '../../../parts';
 import { logLogin } from '../../audit/application/eventLog';
 import { mendAuthAccount } from '../../user/application/authAccount';
-import { LOGIN_RESULTS } from '../domain/gateRules';
+import { loginResultOf } from '../domain/gateRules';
 import { openAttempt, readRecords, type Attempt, type Records } from './attempt';
 import { endSessions } from './endSessions';
 import { passGate } from './passGate';
@@ -56,7 +56,7 @@ async function commitRefusal(
     records: Records,
     failure: unknown,
 ): Promise<void> {
-    const result = isRefusal(failure) && LOGIN_RESULTS[failure.code];
+    const result = isRefusal(failure) && loginResultOf(failure, records.device.data());
     if (!result) return;
     if (result !== 'network_denied' && result !== 'throttled') records.throttle.settle(batch, failure);
     logAttempt(parts, batch, attempt, records, result);

@@ -9,8 +9,7 @@ import {
     type User,
 } from '@stowgate/shared';
 
-/** How each refusal of the gate is logged. */
-export const LOGIN_RESULTS: Partial<Record<RefusalCode, LoginResult>> = {
+const LOGIN_RESULTS: Partial<Record<RefusalCode, LoginResult>> = {
     network_denied: 'network_denied',
     throttled: 'throttled',
     bad_password: 'bad_password',
@@ -23,6 +22,11 @@ export const LOGIN_RESULTS: Partial<Record<RefusalCode, LoginResult>> = {
     password_expired: 'password_expired',
     weak_password: 'password_expired',
 };
+
+/** How a refusal of the gate is logged. A waiting device asks four times a minute, and only its first is a denial. */
+export function loginResultOf({ code, details }: Refusal, known: Device | undefined): LoginResult | undefined {
+    return known && details.facts?.deviceState === 'pending' ? 'device_pending' : LOGIN_RESULTS[code];
+}
 
 /** An admin's decision holds in either mode, so a revoked device stays out. */
 export function deviceStateUnder({ deviceMode }: Policy, known: Device | undefined): Device['state'] {
