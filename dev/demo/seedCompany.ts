@@ -4,13 +4,30 @@ import { derivedId } from '@stowgate/server/infrastructure/derivedId';
 import { BYTES_PER_GB, DAY_MS } from '@stowgate/shared';
 
 import type { Stack } from '../stack/startStack';
-import { DEMO_COMPANY, DEMO_PASSWORD, GROUPS, PEOPLE, SHARED_FOLDERS, SITES, type LoginId } from './people';
+import {
+    DEMO_COMPANY,
+    DEMO_PASSWORD,
+    GROUPS,
+    PEOPLE,
+    SHARED_FOLDERS,
+    SITES,
+    type DemoPerson,
+    type LoginId,
+} from './people';
 
-const FIRST_PASSWORD = 'First-day-at-Harbor-1';
+export const FIRST_PASSWORD = 'First-day-at-Harbor-1';
 
 export type Staff = Record<LoginId, { userId: string; client: Client }>;
 
 export const demoId = (name: string): string => derivedId('demo', name);
+
+export async function firstSignIn(serverUrl: string, user: string, kind: DemoPerson['device']): Promise<Client> {
+    const client = await connect({ serverUrl });
+    const login = { company: DEMO_COMPANY.code, user, password: FIRST_PASSWORD, newPassword: DEMO_PASSWORD };
+    const device = { ...kind, fingerprint: demoId(user) };
+    await client.session.begin((await client.call('changeExpiredPassword', { ...login, device })).token);
+    return client;
+}
 
 /** Sets the company up as its admin would, and takes each person through their first password change. */
 export async function seedCompany({
@@ -23,20 +40,12 @@ export async function seedCompany({
         email: `${loginId}@harborandpine.example`,
     });
 
-    async function firstSignIn(user: LoginId): Promise<Client> {
-        const client = await connect({ serverUrl });
-        const login = { company: DEMO_COMPANY.code, user, password: FIRST_PASSWORD, newPassword: DEMO_PASSWORD };
-        const device = { ...PEOPLE[user].device, fingerprint: demoId(user) };
-        await client.session.begin((await client.call('changeExpiredPassword', { ...login, device })).token);
-        return client;
-    }
-
     const { companyId, adminId } = await createCompany(parts, {
         ...DEMO_COMPANY,
         admin: { ...identityOf('admin'), password: FIRST_PASSWORD },
     });
     const idOf = (name: string): string => (name === 'admin' ? adminId : demoId(name));
-    const admin = await firstSignIn('admin');
+    const admin = await firstSignIn(serverUrl, 'admin', PEOPLE.admin.device);
     for (const [name, permissions] of Object.entries(GROUPS)) {
         await admin.call('saveGroup', { ...permissions, name, groupId: idOf(name) });
     }
@@ -45,7 +54,7 @@ export async function seedCompany({
 
     const staff: Partial<Staff> = {};
     for (const loginId of Object.keys(PEOPLE) as LoginId[]) {
-        const { role, group, quotaGb } = PEOPLE[loginId];
+        const { role, group, quotaGb, device } = PEOPLE[loginId];
         const userId = idOf(loginId);
         const accessEndsAt = role === 'guest' ? new Date(Date.now() + 365 * DAY_MS) : null;
         const profile = {
@@ -58,7 +67,10 @@ export async function seedCompany({
         };
         if (loginId === 'admin') await admin.call('updateUser', profile);
         else await admin.call('createUser', { ...profile, password: FIRST_PASSWORD });
-        staff[loginId] = { userId, client: loginId === 'admin' ? admin : await firstSignIn(loginId) };
+        staff[loginId] = {
+            userId,
+            client: loginId === 'admin' ? admin : await firstSignIn(serverUrl, loginId, device),
+        };
     }
 
     for (const [name, rights] of Object.entries(SHARED_FOLDERS)) {

@@ -29,6 +29,7 @@ export function createDevParts(settings: DevSettings): ServerParts {
                 projectId,
                 authUrl,
                 firestoreUrl,
+                ...settings.clientRoutes,
                 apiKey: 'demo-api-key',
                 blobsUrl: `${frontUrl}/blobs`,
                 linksUrl: `${frontUrl}/links`,

@@ -8,6 +8,8 @@ const devSettingsSchema = z.object({
     frontUrl: z.url(),
     authUrl: z.url(),
     firestoreUrl: z.url(),
+    /** How clients reach the emulators, where that is not as the server does. */
+    clientRoutes: z.object({ authUrl: z.url(), firestoreUrl: z.url() }).optional(),
     blobDir: z.string(),
     assetsDir: z.string(),
 });

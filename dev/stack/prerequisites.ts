@@ -10,6 +10,7 @@ const PROGRAMS = {
         names: [process.env.CHROMIUM_PATH ?? 'chromium', 'chromium-browser', 'google-chrome'],
         advice: 'Chromium was not found. Put it on PATH, or set CHROMIUM_PATH.',
     },
+    rclone: { names: ['rclone'], advice: 'rclone was not found. Put it on PATH; the benchmark compares with it.' },
 };
 
 /** The program's path, or an error of one line that says what to install. */

@@ -3,8 +3,8 @@ import '../support/quiet';
 import path from 'node:path';
 
 import { defineConfig } from '@playwright/test';
+import { chromiumOptions } from '@stowgate/dev/stack/chromium';
 import { CACHE_DIR } from '@stowgate/dev/stack/paths';
-import { requireProgram } from '@stowgate/dev/stack/prerequisites';
 
 export default defineConfig({
     testMatch: '**/*.spec.ts',
@@ -17,14 +17,6 @@ export default defineConfig({
         viewport: { width: 390, height: 844 },
         actionTimeout: 30_000,
         screenshot: 'only-on-failure',
-        launchOptions: {
-            executablePath: requireProgram('chromium'),
-            // No name but localhost resolves, so nothing leaves loopback.
-            args: [
-                '--disable-gpu',
-                '--disable-quic',
-                '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
-            ],
-        },
+        launchOptions: chromiumOptions(),
     },
 });

@@ -13,9 +13,9 @@ import { createDevParts } from '@stowgate/dev/server/devParts';
 import { freePort, LOOPBACK, loopbackUrl } from '@stowgate/dev/stack/emulators';
 import { FUNCTION_NAMES, startFront } from '@stowgate/dev/stack/front';
 import { RULES_FILE } from '@stowgate/dev/stack/paths';
+import { webBuildIn } from '@stowgate/dev/stack/webBuild';
 import { createFunctions } from '@stowgate/server/createFunctions';
 import type { ServerParts } from '@stowgate/server/parts';
-import express from 'express';
 
 import { recordIndexUsage } from './indexes';
 import { SERVER_ASSETS_DIR, WEB_BUILD_DIR } from './paths';
@@ -28,7 +28,7 @@ export type TestStack = Awaited<ReturnType<typeof startTestStack>>;
  */
 export async function startTestStack({ instances = 1, adjust = (parts: ServerParts) => parts } = {}) {
     const dir = await mkdtemp(path.join(os.tmpdir(), 'stowgate-test-'));
-    const front = await startFront(await freePort(), { api: [], blobs: [], links: [] }, webBuild());
+    const front = await startFront(await freePort(), { api: [], blobs: [], links: [] }, webBuildIn(WEB_BUILD_DIR));
     const settings = {
         projectId: `demo-${randomBytes(6).toString('hex')}`,
         frontUrl: front.url,
@@ -113,10 +113,4 @@ async function loadRules(projectUrl: string) {
     const body = JSON.stringify({ rules: { files: [{ content: await readFile(RULES_FILE, 'utf8') }] } });
     const response = await fetch(`${projectUrl}:securityRules`, { method: 'PUT', body });
     if (!response.ok) throw new Error(`The rules do not compile: ${await response.text()}`);
-}
-
-function webBuild() {
-    return express()
-        .use(express.static(WEB_BUILD_DIR))
-        .use((_request, response) => response.sendFile('index.html', { root: WEB_BUILD_DIR }));
 }

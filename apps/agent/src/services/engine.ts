@@ -1,21 +1,16 @@
 import { createHash, randomUUID } from 'node:crypto';
 import type { FileHandle } from 'node:fs/promises';
 
-import { createTransferEngine, type Client, type TransferEngine } from '@stowgate/client';
+import { createTransferEngine, type Client, type TransferEngine, type TransferPlatform } from '@stowgate/client';
 import { Refusal } from '@stowgate/shared';
 
 import { systemReason } from '../app/errors';
 import { chunkFetch } from './chunkFetch';
 
-const CHUNKS_IN_FLIGHT = 4;
+export const PC_PLATFORM: TransferPlatform = { chunksInFlight: 4, randomId: randomUUID, sha256, fetch: chunkFetch };
 
 export function engineFor(client: Client): TransferEngine {
-    return createTransferEngine(client, {
-        chunksInFlight: CHUNKS_IN_FLIGHT,
-        randomId: randomUUID,
-        sha256,
-        fetch: chunkFetch,
-    });
+    return createTransferEngine(client, PC_PLATFORM);
 }
 
 /** Not Web Crypto, which would first copy the chunk. */
