@@ -13,6 +13,8 @@ export type FunctionName = (typeof FUNCTION_NAMES)[number];
 export type Mishap =
     | { kind: 'dropRequest' }
     | { kind: 'dropReply' }
+    | { kind: 'damageRequest' }
+    | { kind: 'damageReply' }
     | { kind: 'cutReply'; afterBytes: number }
     | { kind: 'answer'; status: number; html: string };
 
@@ -47,6 +49,7 @@ export async function startFront(port: number, targets: Front['targets'], otherw
         upstream.on('response', (reply) => relayReply(reply, response, mishap));
         upstream.on('error', () => (response.headersSent ? response.destroy() : answer(response, 502, 'Bad gateway')));
         response.on('close', () => !response.writableFinished && upstream.destroy());
+        if (mishap?.kind === 'damageRequest') damageLastByte(request);
         request.pipe(upstream);
     }
 
@@ -82,6 +85,7 @@ function relayReply(reply: IncomingMessage, response: ServerResponse, mishap: Mi
         return answer(response, 500, 'Response too large');
     }
     response.writeHead(reply.statusCode ?? 502, reply.headers);
+    if (mishap?.kind === 'damageReply') damageLastByte(reply);
     if (mishap?.kind !== 'cutReply') return void pipeline(reply, response, () => undefined);
 
     let bytesLeft = mishap.afterBytes;
@@ -93,6 +97,15 @@ function relayReply(reply: IncomingMessage, response: ServerResponse, mishap: Mi
     });
     reply.on('end', () => bytesLeft > 0 && response.end());
     reply.on('error', () => response.destroy());
+}
+
+/** Call it before the message is piped on, so that it sees each piece first. */
+function damageLastByte(message: IncomingMessage): void {
+    let bytesLeft = statedLength(message);
+    message.on('data', (bytes: Buffer) => {
+        bytesLeft -= bytes.length;
+        if (bytesLeft === 0) bytes.writeUInt8(bytes.readUInt8(bytes.length - 1) ^ 1, bytes.length - 1);
+    });
 }
 
 function statedLength(message: IncomingMessage): number {
