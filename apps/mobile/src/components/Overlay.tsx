@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radius, shadows, space } from '../styles/tokens';
 import { Coverable } from './Coverable';
+import { useModalTurn } from './useModalTurn';
 
 interface OverlayProps extends PropsWithChildren {
     label: string;
@@ -14,9 +15,19 @@ interface OverlayProps extends PropsWithChildren {
 /** A card over a scrim. It is shown for as long as it is mounted; Back, Escape and the scrim close it. */
 export function Overlay({ label, position, onClose, children }: OverlayProps): ReactElement {
     const { top, bottom } = useSafeAreaInsets();
+    const hasTurn = useModalTurn();
     const margins = { marginTop: top + space.md, marginBottom: bottom + space.md };
     return (
-        <Modal aria-label={label} transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+        <Modal
+            aria-label={label}
+            visible={hasTurn}
+            // Or an iPhone that is held sideways would turn upright for every dialog.
+            supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+            transparent
+            statusBarTranslucent
+            navigationBarTranslucent
+            onRequestClose={onClose}
+        >
             <Coverable>
                 <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { justifyContent: position }]}>
                     <View style={[styles.card, margins]}>{children}</View>

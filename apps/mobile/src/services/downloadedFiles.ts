@@ -1,12 +1,12 @@
 import { localFileName, Refusal } from '@stowgate/shared';
-import { Directory, File } from 'expo-file-system';
+import { Directory, type File } from 'expo-file-system';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
 import { createFileSink } from './fileSink';
 import type { DownloadedFile, DownloadedFiles } from './localFileTypes';
-import { emptyPrivateFolder, privateFolder, removeIfPresent } from './privateFolders';
+import { emptyPrivateFolder, fileNamed, privateFolder, removeIfPresent } from './privateFolders';
 
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
 
@@ -14,7 +14,7 @@ const folderOf = (id: string): Directory => new Directory(privateFolder('downloa
 const nameOf = ({ name }: DownloadedFile): string => localFileName(name, Platform.OS);
 
 function savedCopyOf(file: DownloadedFile): File {
-    const copy = new File(folderOf(file.id), nameOf(file));
+    const copy = fileNamed(folderOf(file.id), nameOf(file));
     if (!copy.exists) throw new Refusal('local_failure', 'This file is no longer on this device. Download it again');
     return copy;
 }

@@ -2,7 +2,7 @@ import type { DownloadSink } from '@stowgate/client';
 import { CHUNK_BYTES, formatSize, Refusal } from '@stowgate/shared';
 import { File, FileMode, Paths, type Directory } from 'expo-file-system';
 
-import { removeIfPresent } from './privateFolders';
+import { fileNamed, removeIfPresent } from './privateFolders';
 
 /**
  * Fills a hidden file, which takes `name` only once it is whole. `folder` belongs to this one download, and a later
@@ -34,7 +34,7 @@ export function createFileSink(folder: Directory, name: string): DownloadSink {
                 handle.close();
             }
         },
-        finish: () => partial().move(new File(folder, name), { overwrite: true }),
+        finish: () => partial().move(fileNamed(folder, name), { overwrite: true }),
         async abandon(resumable) {
             if (!resumable) removeIfPresent(folder);
         },

@@ -1,14 +1,13 @@
 import { localFileName } from '@stowgate/shared';
-import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
 import type { FileParts } from './localFileTypes';
-import { privateFolder, removeIfPresent } from './privateFolders';
+import { fileNamed, privateFolder, removeIfPresent } from './privateFolders';
 
 /** Writes a file that the app made, part by part, and offers it in the share sheet. */
 export async function saveGeneratedFile(name: string, mime: string, parts: FileParts): Promise<void> {
-    const file = new File(privateFolder('exports'), localFileName(name, Platform.OS));
+    const file = fileNamed(privateFolder('exports'), localFileName(name, Platform.OS));
     file.create({ overwrite: true });
     try {
         for await (const part of parts) file.write(part, { append: true });

@@ -8,6 +8,8 @@ import { Platform } from 'react-native';
 import type { DocumentChoice, PickedFile } from './localFileTypes';
 import { stagedCopyOf, stageInBackground } from './stagedCopies';
 
+const IOS_PICKER_LEAVES_MS = 800;
+
 export async function pickDocuments({ mimeTypes, multiple = true }: DocumentChoice = {}): Promise<PickedFile[]> {
     const { assets } = await getDocumentAsync({ type: mimeTypes, multiple, copyToCacheDirectory: false });
     return (assets ?? []).map(({ uri, name, lastModified }) =>
@@ -26,6 +28,8 @@ export async function pickPhotos(): Promise<PickedFile[]> {
         quality: 1,
         preferredAssetRepresentationMode: ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Current,
     });
+    // It answers as it begins to slide away. A sheet that closed beneath it now would stay, unseen, and take all touches.
+    if (Platform.OS === 'ios') await new Promise((resolve) => setTimeout(resolve, IOS_PICKER_LEAVES_MS));
     return (assets ?? []).map((asset) => adoptCopy(asset.uri, asset.fileName || madeUpName(asset), null));
 }
 

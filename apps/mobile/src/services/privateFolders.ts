@@ -1,4 +1,4 @@
-import { Directory, Paths, type File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 
 type FolderName = 'uploads' | 'downloads' | 'previews' | 'exports' | 'requests';
 
@@ -10,6 +10,11 @@ export function privateFolder(name: FolderName): Directory {
     const folder = new Directory(name === 'uploads' ? Paths.document : Paths.cache, 'stowgate', name);
     folder.create({ intermediates: true, idempotent: true });
     return folder;
+}
+
+/** Given a name, `new File` leaves `[`, `]` and `^` in the address, which Android then refuses and iOS encodes twice. */
+export function fileNamed(folder: Directory, name: string): File {
+    return new File(folder.uri + encodeURIComponent(name));
 }
 
 export function emptyPrivateFolder(name: FolderName, keptNames: string[] = []): void {

@@ -4,7 +4,8 @@ import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
 // expo-file-system over a scratch folder, with its rules: nothing makes a missing parent folder or replaces a file
-// unasked, and an Android document is only for reading, and only while the picker's permission lasts.
+// unasked, and an Android document is only for reading, and only while the picker's permission lasts. A name is
+// joined to an address with its `[`, `]` and `^` left as they are, and such an address is then refused.
 
 const root = fs.mkdtempSync(path.join(os.tmpdir(), 'stowgate-phone-'));
 const DOCUMENT_PREFIX = 'content://documents/';
@@ -14,6 +15,8 @@ export const phoneDisk = {
     freeBytes: 50e9,
     /** The documents of other apps that may be read now. */
     grantedUris: new Set<string>(),
+    /** By path, documents whose provider states no size, gives only a stream, or has its next handle closed under a read. */
+    quirks: new Map<string, 'sizeless' | 'stream' | 'closesOnce'>(),
     openHandles: 0,
     largestReadBytes: 0,
     /** Each request made through a native task, as "METHOD sessionType". */
@@ -36,13 +39,15 @@ class Entry {
 
     constructor(first, ...names: string[]) {
         const uri = first.uri ?? first;
-        this.uri = names.length === 0 ? uri : pathToFileURL(path.join(fileURLToPath(uri), ...names)).href;
+        const encoded = names.map((name) => encodeURIComponent(name).replace(/%5[BDE]/g, decodeURIComponent));
+        this.uri = new URL([uri.replace(/\/$/, ''), ...encoded].join('/')).href;
     }
     get isDenied() {
         return this.uri.startsWith(DOCUMENT_PREFIX) && !phoneDisk.grantedUris.has(this.uri);
     }
     get path() {
         if (this.isDenied) throw new Error('Permission Denial');
+        if (/[[\]^]/.test(this.uri)) throw new Error('Illegal character in path');
         return phoneDisk.pathOf(this.uri);
     }
     get name() {
@@ -60,6 +65,10 @@ class Entry {
 }
 
 export class Directory extends Entry {
+    constructor(first, ...names: string[]) {
+        super(first, ...names);
+        this.uri = this.uri.replace(/\/?$/, '/');
+    }
     create({ intermediates = false, idempotent = false } = {}) {
         if (this.exists && !idempotent) throw new Error('It already exists');
         if (!this.exists) fs.mkdirSync(this.path, { recursive: intermediates });
@@ -85,8 +94,11 @@ export class File extends Entry {
             },
         };
     }
+    get quirk() {
+        return phoneDisk.quirks.get(phoneDisk.pathOf(this.uri));
+    }
     get size() {
-        return this.exists ? fs.statSync(this.path).size : 0;
+        return this.exists && this.quirk !== 'sizeless' ? fs.statSync(this.path).size : 0;
     }
     get modificationTime() {
         return Math.floor(fs.statSync(this.path).mtimeMs);
@@ -113,7 +125,8 @@ export class File extends Entry {
     async base64() {
         return fs.readFileSync(this.path, 'base64');
     }
-    copy(destination: File, { overwrite = false } = {}) {
+    async copy(destination: File, { overwrite = false } = {}) {
+        if (this.quirk === 'stream') return destination.create();
         return fs.promises.copyFile(this.path, destination.path, overwrite ? 0 : fs.constants.COPYFILE_EXCL);
     }
     moveSync(destination: File, { overwrite = false } = {}) {
@@ -132,7 +145,12 @@ export class File extends Entry {
         phoneDisk.openHandles += 1;
         const handle = {
             offset: 0,
+            size: this.quirk === 'stream' ? 0 : fs.fstatSync(descriptor).size,
             readBytes: (length: number) => {
+                if (this.quirk === 'closesOnce') {
+                    phoneDisk.quirks.delete(this.path);
+                    throw new Error('Bad file descriptor');
+                }
                 const buffer = Buffer.alloc(length);
                 const count = fs.readSync(descriptor, buffer, 0, length, handle.offset);
                 handle.offset += count;
@@ -146,7 +164,10 @@ export class File extends Entry {
                 fs.closeSync(descriptor);
             },
         };
-        return handle;
+        const refuseSeek = () => {
+            throw new Error('Illegal seek');
+        };
+        return this.quirk === 'stream' ? Object.defineProperty(handle, 'offset', { set: refuseSeek }) : handle;
     }
     async upload(url: string, { httpMethod, headers, signal, sessionType, onProgress }) {
         phoneDisk.tasks.push(`${httpMethod} ${sessionType}`);

@@ -15,6 +15,10 @@ jest.mock('expo-asset', () => ({
     },
 }));
 jest.mock('expo-file-system/legacy', () => ({
+    async copyAsync({ from, to }) {
+        const { File } = jest.requireMock('expo-file-system');
+        jest.requireActual('node:fs').copyFileSync(new File(from).path, new File(to).path);
+    },
     async readAsStringAsync(uri, { encoding, position, length }) {
         const { File } = jest.requireMock('expo-file-system');
         const content = jest.requireActual('node:fs').readFileSync(new File(uri).path);

@@ -30,8 +30,10 @@ export async function pickCsv(): Promise<{ fileName: string; csvBase64: string }
     const [picked] = await pickDocuments({ multiple: false });
     if (!picked) return null;
     try {
-        if (picked.sizeBytes > MAX_IMPORT_BYTES) throw new Refusal('over_limit', IMPORT_TOO_LARGE);
-        const bytes = await pickedFiles.sourceOf(picked).read(0, picked.sizeBytes);
+        const source = pickedFiles.sourceOf(picked);
+        const { sizeBytes } = await source.stat();
+        if (sizeBytes > MAX_IMPORT_BYTES) throw new Refusal('over_limit', IMPORT_TOO_LARGE);
+        const bytes = await source.read(0, sizeBytes);
         return { fileName: picked.name, csvBase64: z.util.uint8ArrayToBase64(bytes) };
     } finally {
         pickedFiles.release(picked);
