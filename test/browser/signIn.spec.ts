@@ -4,7 +4,9 @@ import { DAY_MS, DEVICE_POLL_MS } from '@stowgate/shared';
 import { nextCode, turnOnSecondFactor } from '../support/authenticator';
 import { PASSWORD } from '../support/company';
 import { changePassword, enterCode, home, press } from './account';
-import { checkScreen, expect, submitSignIn, test } from './fixtures';
+import { openConsole } from './consoleSteps';
+import { entry, pressInDialog } from './fileSteps';
+import { checkScreen, expect, signIn, submitSignIn, test } from './fixtures';
 
 async function startSignIn(page: Page, login) {
     await page.goto('/');
@@ -90,4 +92,36 @@ test('after a reset, a user chooses a password, is led through set-up and is tol
     await checkScreen(other, 'sign-in-reset-notice');
     await press(other, 'Continue');
     await expect(home(other)).toBeVisible();
+});
+
+test('an admin resets a lost second factor, which signs its user out, is told to them and is logged', async ({
+    page,
+    newPage,
+    company,
+    stack,
+}) => {
+    const ann = await company.addUser('ann');
+    const factor = await turnOnSecondFactor(stack, ann);
+    const phone = await newPage();
+    await startSignIn(phone, ann.login);
+    await enterCode(phone, factor.nextCode(), 'Verify');
+    await expect(home(phone)).toBeVisible();
+
+    await signIn(page, company.admin);
+    await openConsole(page, 'Users');
+    await entry(page, 'Ann').click();
+    await entry(page, 'Reset second factor').click();
+    await pressInDialog(page, 'Reset');
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    await expect(entry(page, 'Reset second factor')).toHaveCount(0);
+
+    await expect(phone.getByText('An administrator reset your second factor. Sign in again')).toBeVisible();
+    await submitSignIn(phone, ann.login);
+    await expect(phone.getByText('An administrator reset your second factor on')).toBeVisible();
+    await press(phone, 'Continue');
+    await expect(home(phone)).toBeVisible();
+
+    const { docs } = await stack.db.auditEvents.where('targetId', '==', ann.id).get();
+    const resets = docs.map((event) => event.data()).filter(({ action }) => action === 'Reset second factor');
+    expect(resets).toMatchObject([{ actorId: company.admin.id }]);
 });

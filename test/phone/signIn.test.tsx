@@ -6,7 +6,9 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { isRootedExperimentalAsync } from 'expo-device';
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
 import * as ScreenCapture from 'expo-screen-capture';
-import { AppState, Linking, Platform } from 'react-native';
+import { getItemAsync } from 'expo-secure-store';
+import { getReactNativePersistence } from 'firebase/auth';
+import { AppState, Linking, Modal, Platform } from 'react-native';
 
 import { fill, newCompany, openApp, openAppAs, press, submitSignIn } from './support/app';
 import { phoneDisk } from './support/native/fileSystem';
@@ -14,6 +16,7 @@ import { phoneDisk } from './support/native/fileSystem';
 const EMPTY_BOX = 'No files yet — upload your first file';
 const LOCKED = 'Stowgate is locked';
 const realNow = Date.now;
+const [tokenStorage] = jest.mocked(getReactNativePersistence).mock.lastCall;
 const appStateListeners = new Set<[string, (status?: string) => void]>();
 
 const emit = (event: string, status?: string) =>
@@ -97,6 +100,7 @@ test('an idle phone locks over an open dialog, and only its owner opens it, also
     expect(authenticateAsync).toHaveBeenCalledTimes(1);
     expect(screen.queryByLabelText('Password')).toBeNull();
     expect(screen.queryByText('Second Factor')).toBeNull();
+    await act(async () => screen.UNSAFE_getByType(Modal).props.onRequestClose());
 
     jest.mocked(authenticateAsync).mockResolvedValueOnce({ success: true });
     fireEvent.press(screen.getAllByRole('button', { name: 'Unlock' })[0]);
@@ -107,6 +111,16 @@ test('an idle phone locks over an open dialog, and only its owner opens it, also
     render(<App services={services} />);
     expect(await screen.findByText(LOCKED)).toBeOnTheScreen();
     expect(screen.queryByLabelText('Main')).toBeNull();
+});
+
+test('a sign-in that the keychain kept through a reinstall is dropped, so reinstalling opens no lock', async () => {
+    await tokenStorage.setItem('firebase:authUser', 'tokens');
+    expect(await tokenStorage.getItem('firebase:authUser')).toBe('tokens');
+
+    await AsyncStorage.clear();
+    expect(await getItemAsync('firebase_authUser')).toBe('tokens');
+    expect(await tokenStorage.getItem('firebase:authUser')).toBeNull();
+    expect(await getItemAsync('firebase_authUser')).toBeNull();
 });
 
 test("the app hides in the switcher, and follows the company's screenshot switch and idle limit", async () => {
@@ -124,6 +138,9 @@ test("the app hides in the switcher, and follows the company's screenshot switch
 
     await company.admin.call('setPolicy', { blockScreenshots: true, idleMinutes: 10 });
     await waitFor(() => expect(ScreenCapture.preventScreenCaptureAsync).toHaveBeenCalledWith('policy'));
+    jest.mocked(ScreenCapture.preventScreenCaptureAsync).mockClear();
+    await leaveFor(0);
+    expect(ScreenCapture.preventScreenCaptureAsync).toHaveBeenCalledWith('policy');
     await company.admin.call('setPolicy', { blockScreenshots: false });
     await waitFor(() => expect(ScreenCapture.allowScreenCaptureAsync).toHaveBeenCalledWith('policy'));
 

@@ -44,6 +44,11 @@ test('Android asks only for what the app uses, and is never backed up', () => {
     expect(manifest).toContain('android:foregroundServiceType="dataSync"');
 });
 
+test("Android's app switcher gets no picture of the app", () => {
+    const activity = read('android/app/src/main/java/com/stowgate/app/MainActivity.kt');
+    expect(activity).toMatch(/super\.onCreate\(.*\)\n +if \(.*SDK_INT >= 33\) setRecentsScreenshotEnabled\(false\)\n/);
+});
+
 test("iOS explains each permission in Stowgate's own words", () => {
     expect(infoPlist).toMatch(/NSPhotoLibraryUsageDescription<\/key>\s*<string>Stowgate opens your photos/);
     expect(infoPlist).toMatch(/NSFaceIDUsageDescription<\/key>\s*<string>Stowgate uses Face ID/);

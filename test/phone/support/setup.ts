@@ -19,7 +19,7 @@ jest.mock('firebase/functions', () => globalThis.outside.firebaseFunctions);
 // The SDK's Node build has no React Native persistence.
 jest.mock('firebase/auth', () => ({
     ...globalThis.outside.firebaseAuth,
-    getReactNativePersistence: () => globalThis.outside.firebaseAuth.inMemoryPersistence,
+    getReactNativePersistence: jest.fn(() => globalThis.outside.firebaseAuth.inMemoryPersistence),
 }));
 
 Object.assign(globalThis, { fetch: outside.fetch, AbortController: outside.AbortController });

@@ -1,9 +1,9 @@
-import type { PropsWithChildren, ReactElement } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { use, type PropsWithChildren, type ReactElement } from 'react';
+import { BackHandler, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radius, shadows, space } from '../styles/tokens';
-import { Coverable } from './Coverable';
+import { Coverable, CoverContext } from './Coverable';
 import { useModalTurn } from './useModalTurn';
 
 interface OverlayProps extends PropsWithChildren {
@@ -17,6 +17,8 @@ export function Overlay({ label, position, onClose, children }: OverlayProps): R
     const { top, bottom } = useSafeAreaInsets();
     const hasTurn = useModalTurn();
     const margins = { marginTop: top + space.md, marginBottom: bottom + space.md };
+    // A Modal takes Back first. Under the lock screen it must leave the app, and not close a half-filled form.
+    const onBack = use(CoverContext) ? () => BackHandler.exitApp() : onClose;
     return (
         <Modal
             aria-label={label}
@@ -26,7 +28,7 @@ export function Overlay({ label, position, onClose, children }: OverlayProps): R
             transparent
             statusBarTranslucent
             navigationBarTranslucent
-            onRequestClose={onClose}
+            onRequestClose={onBack}
         >
             <Coverable>
                 <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { justifyContent: position }]}>

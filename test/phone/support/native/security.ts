@@ -14,3 +14,11 @@ jest.mock('expo-screen-capture', () => ({
     enableAppSwitcherProtectionAsync: jest.fn(async () => undefined),
     disableAppSwitcherProtectionAsync: jest.fn(async () => undefined),
 }));
+jest.mock('expo-secure-store', () => {
+    const keychain = new Map();
+    return {
+        getItemAsync: async (key) => keychain.get(key) ?? null,
+        setItemAsync: async (key, value) => void keychain.set(key, value),
+        deleteItemAsync: async (key) => void keychain.delete(key),
+    };
+});

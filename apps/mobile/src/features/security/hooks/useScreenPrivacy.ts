@@ -34,6 +34,18 @@ function secureWhileUnfocused(): () => void {
     };
 }
 
+/** The request fails while the app has no window on the screen, so it is made again whenever the app comes forward. */
+function secureByPolicy(): () => void {
+    secureWindow('policy');
+    const subscription = AppState.addEventListener('change', (status) => {
+        if (status === 'active') secureWindow('policy');
+    });
+    return () => {
+        subscription.remove();
+        releaseWindow('policy');
+    };
+}
+
 /** The system may picture the app for its switcher before a cover can be drawn, so it is told natively too. */
 export function useScreenPrivacy(): void {
     const { blockScreenshots } = useAccount().company;
@@ -43,9 +55,5 @@ export function useScreenPrivacy(): void {
         return (platformApiLevel ?? 0) < ANDROID_13 ? secureWhileUnfocused() : undefined;
     }, []);
 
-    useEffect(() => {
-        if (!blockScreenshots) return undefined;
-        secureWindow('policy');
-        return () => releaseWindow('policy');
-    }, [blockScreenshots]);
+    useEffect(() => (blockScreenshots ? secureByPolicy() : undefined), [blockScreenshots]);
 }
