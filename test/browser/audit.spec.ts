@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import { DAY_MS } from '@stowgate/shared';
+import { DAY_MS, IMPORT_BATCH_ROWS } from '@stowgate/shared';
 
 import { newDevice, signedInClient } from '../support/company';
 import { loginEvent, randomEvents, storeEvents } from '../support/events';
@@ -214,4 +214,34 @@ test('an import is tried first, survives a lost reply, and shows generated passw
     await chooseFile();
     await expect(page.getByText('No change: 2')).toBeVisible();
     await expect(page.getByRole('button', { name: 'Nothing to import' })).toBeDisabled();
+});
+
+test('closing or leaving an unfinished import asks first, and leaving makes no further users', async ({
+    page,
+    stack,
+    company,
+}) => {
+    const batches = [];
+    await page.route('**/importUsers', (route) => void batches.push(route));
+    await signIn(page, company.admin);
+    await page.goto('/console/import');
+    const rows = Array.from({ length: IMPORT_BATCH_ROWS + 1 }, (_row, n) => `u${n},User ${n},u${n}@acme.example`);
+    const buffer = Buffer.from(['User ID,Name,E-mail', ...rows].join('\n'));
+    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, 'Choose file')]);
+    await chooser.setFiles({ name: 'staff.csv', mimeType: 'text/csv', buffer });
+    await press(page, `Import ${rows.length} rows`);
+    await expect.poll(() => batches.length).toBe(1);
+
+    const [question] = await Promise.all([page.waitForEvent('dialog'), page.close({ runBeforeUnload: true })]);
+    await question.dismiss();
+    await press(page, 'Back');
+    await expect(page.getByRole('dialog')).toContainText('Stop the import?');
+    await press(page, 'Discard');
+    await expect(page.getByText(/^Imported/)).toHaveCount(0);
+
+    await Promise.all([page.waitForResponse('**/importUsers'), batches[0].continue()]);
+    await openTab(page, 'Dashboard');
+    await expect(page.getByRole('button', { name: /^Active users/ })).toBeVisible();
+    expect(batches).toHaveLength(1);
+    expect((await stack.db.users.where('companyId', '==', company.id).get()).size).toBe(1 + IMPORT_BATCH_ROWS);
 });

@@ -86,6 +86,11 @@ test.each([
     await expect(plan(file)).rejects.toThrow(cause);
 });
 
+test('headings that come again are skipped, but never a person whose cells read like them', async () => {
+    const { rows } = await plan([HEADER, 'ID1001,Ida,ida@acme.example,Password-2027', HEADER].join('\n'));
+    expect(rows).toMatchObject([{ line: 2, outcome: 'create', user: { loginId: 'id1001' } }]);
+});
+
 test('a dry run names what is wrong with each row, and changes nothing', async () => {
     const faults = {
         'a,A,not-an-address': 'E-mail: Enter an e-mail address',

@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
+import { warnBeforeClosing } from '../services/closeWarning';
 import { Dialog } from './Dialog';
 
 const UNSAVED_FORM = {
@@ -9,7 +10,7 @@ const UNSAVED_FORM = {
     closeLabel: 'Keep editing',
 };
 
-/** Asks before a screen is left with changes that are not saved. */
+/** Asks before a screen is left, or its tab is closed, with changes that are not saved. */
 export function DiscardGuard({
     unsaved,
     wording = UNSAVED_FORM,
@@ -20,6 +21,7 @@ export function DiscardGuard({
     const navigation = useNavigation();
     const [leaving, setLeaving] = useState<NavigationAction | null>(null);
     usePreventRemove(unsaved, ({ data }) => setLeaving(data.action));
+    useEffect(() => (unsaved ? warnBeforeClosing() : undefined), [unsaved]);
     if (!leaving) return null;
     return (
         <Dialog

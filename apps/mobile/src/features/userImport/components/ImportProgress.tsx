@@ -19,6 +19,12 @@ const LEAVING = {
     closeLabel: 'Stay',
 };
 
+const STOPPING = {
+    title: 'Stop the import?',
+    consequence: 'The remaining rows are not imported, and passwords that you have not saved cannot be shown again.',
+    closeLabel: 'Stay',
+};
+
 export function ImportProgress({ current, carryOut, failure }: ImportControls & { current: UserImport }): ReactElement {
     const { doneCount, work } = current;
     const users = usersWithGeneratedPasswords(current);
@@ -27,7 +33,7 @@ export function ImportProgress({ current, carryOut, failure }: ImportControls & 
     const isDone = doneCount === work.length;
     return (
         <>
-            <DiscardGuard unsaved={savedCount < users.length} wording={LEAVING} />
+            <DiscardGuard unsaved={!isDone || savedCount < users.length} wording={isDone ? LEAVING : STOPPING} />
             <Words bold role="status">
                 Imported {doneCount.toLocaleString('en')} of {countOf(work.length, 'row')}
             </Words>

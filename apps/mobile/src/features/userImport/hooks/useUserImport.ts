@@ -1,5 +1,5 @@
 import { IMPORT_BATCH_ROWS, inGroupsOf, localTimeZone } from '@stowgate/shared';
-import { useReducer, useState } from 'react';
+import { useEffect, useReducer, useRef, useState } from 'react';
 
 import { useClient } from '../../../app/state/services';
 import { useAction, type Action } from '../../../app/state/useAction';
@@ -17,6 +17,11 @@ export function useUserImport(): ImportControls & { current: UserImport | null }
     const client = useClient();
     const [current, dispatch] = useReducer(importReducer, null);
     const [failure, setFailure] = useState<string>();
+    const isOpen = useRef(false);
+    useEffect(() => {
+        isOpen.current = true;
+        return () => void (isOpen.current = false);
+    }, []);
 
     const choose = useAction(async () => {
         setFailure(undefined);
@@ -29,6 +34,8 @@ export function useUserImport(): ImportControls & { current: UserImport | null }
     const carryOut = useAction(async () => {
         setFailure(undefined);
         for (const rows of inGroupsOf(IMPORT_BATCH_ROWS, current?.work.slice(current.doneCount) ?? [])) {
+            // Once the screen is left, nobody would see the passwords of further users.
+            if (!isOpen.current) return;
             dispatch({ type: 'batchSent', rowCount: rows.length });
             await client.call('importUsers', {
                 create: rows.flatMap((row) => (row.outcome === 'create' ? row.user : [])),

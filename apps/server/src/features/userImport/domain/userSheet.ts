@@ -56,8 +56,11 @@ export function readUserSheet(bytes: Buffer): UserSheet {
     if (twice) throw new Refusal('invalid', `Two columns could both be "${IMPORT_HEADERS[twice]}". Remove one`);
 
     const width = headings.findLastIndex(Boolean) + 1;
+    // Word for word, since a person's own cells can read like headings: "ID1001" in "Group 2".
+    const repeatsHeadings = (record: string[]): boolean =>
+        headings.every((heading, position) => heading === (record[position] ?? ''));
     const rows = records.flatMap((record, index): SheetRow[] => {
-        if (index <= headerIndex || isHeader(record)) return [];
+        if (index <= headerIndex || repeatsHeadings(record)) return [];
         const filled = record.flatMap((cell, position) =>
             columns[position] && cell.trim() ? [[columns[position], cell]] : [],
         );
