@@ -14,6 +14,10 @@ import type { Connectivity } from './connectivity';
 /** Rejects only with a Refusal. */
 export type Call = <Name extends CallName>(name: Name, input: CallRequest<Name>) => Promise<CallOutput<Name>>;
 
+export function unreadableAnswer(): Refusal {
+    return new Refusal('internal', 'The server gave an answer that this version cannot read');
+}
+
 export function createBareCall(functions: Functions, serverUrl: string, connectivity: Connectivity): Call {
     return async <Name extends CallName>(name: Name, input: CallRequest<Name>) => {
         const callable = httpsCallableFromURL(functions, `${serverUrl}/${name}`, { timeout: CALL_TIMEOUT_MS });
@@ -23,7 +27,7 @@ export function createBareCall(functions: Functions, serverUrl: string, connecti
         });
         connectivity.report(true);
         const output = calls[name].output.safeParse(reply.data ?? undefined);
-        if (!output.success) throw new Refusal('internal', 'The server gave an answer that this version cannot read');
+        if (!output.success) throw unreadableAnswer();
         return output.data as CallOutput<Name>;
     };
 }

@@ -14,12 +14,15 @@ import {
     orderBy,
     query,
     where,
+    type DocumentSnapshot,
     type Firestore,
     type FirestoreError,
     type Query,
+    type QuerySnapshot,
     type WhereFilterOp,
 } from 'firebase/firestore';
 
+import { unreadableAnswer } from './calls';
 import type { Connectivity } from './connectivity';
 import type { Lease } from './lease';
 import type { Unsubscribe } from './observable';
@@ -59,13 +62,23 @@ export function createLiveData(firestore: Firestore, lease: Lease, connectivity:
     /** A permission error may only mean that the lease ran out, so it is believed after one renewal. */
     function listen<Value>(
         watcher: Watcher<Value>,
-        open: (next: (value: Value) => void, fail: (error: FirestoreError) => void) => Unsubscribe,
+        open: (next: (read: () => Value | undefined) => void, fail: (error: FirestoreError) => void) => Unsubscribe,
     ): Unsubscribe {
         let active = true;
         let renewed = false;
         let close = open(next, fail);
 
-        function next(value: Value): void {
+        /** `read` gives nothing for a snapshot that the server has not confirmed. */
+        function next(read: () => Value | undefined): void {
+            let value: Value | undefined;
+            try {
+                value = read();
+            } catch {
+                // A newer server may write what this version cannot parse. Thrown from here, that would end the app.
+                close();
+                return watcher.error(unreadableAnswer());
+            }
+            if (value === undefined) return;
             renewed = false;
             watcher.next(value);
         }
@@ -94,40 +107,31 @@ export function createLiveData(firestore: Firestore, lease: Lease, connectivity:
         listen(watcher, (next, fail) => {
             // Only changed rows are parsed again, and the others keep their identity for the screen's sake.
             const rows: DocumentOf<typeof spec.collection>[] = [];
-            return onSnapshot(
-                toQuery(firestore, spec),
-                WITH_METADATA,
-                (snapshot) => {
-                    for (const { type, oldIndex, newIndex, doc: changed } of snapshot.docChanges()) {
-                        if (type !== 'added') rows.splice(oldIndex, 1);
-                        if (type !== 'removed')
-                            rows.splice(newIndex, 0, parseDocument(spec.collection, changed.data()));
-                    }
-                    if (snapshot.metadata.fromCache) noteCached(snapshot.docChanges().length);
-                    else next([...rows]);
-                },
-                fail,
-            );
+            function read(snapshot: QuerySnapshot): typeof rows | undefined {
+                const changes = snapshot.docChanges();
+                for (const { type, oldIndex, newIndex, doc: changed } of changes) {
+                    if (type !== 'added') rows.splice(oldIndex, 1);
+                    if (type !== 'removed') rows.splice(newIndex, 0, parseDocument(spec.collection, changed.data()));
+                }
+                if (!snapshot.metadata.fromCache) return [...rows];
+                // A cached snapshot that brings no rows is Firestore saying that it has lost its connection.
+                if (changes.length === 0) void connectivity.check();
+                return undefined;
+            }
+            return onSnapshot(toQuery(firestore, spec), WITH_METADATA, (snapshot) => next(() => read(snapshot)), fail);
         });
 
     const watchDocument: LiveData['watchDocument'] = (name, id, watcher) =>
-        listen(watcher, (next, fail) =>
-            onSnapshot(
-                doc(firestore, name, id),
-                WITH_METADATA,
-                (snapshot) => {
-                    if (snapshot.metadata.hasPendingWrites) return;
-                    if (snapshot.metadata.fromCache) void connectivity.check();
-                    else next(snapshot.exists() ? parseDocument(name, snapshot.data()) : null);
-                },
-                fail,
-            ),
-        );
-
-    /** A cached snapshot that brings no rows is Firestore saying that it has lost its connection. */
-    function noteCached(changeCount: number): void {
-        if (changeCount === 0) void connectivity.check();
-    }
+        listen(watcher, (next, fail) => {
+            function read(snapshot: DocumentSnapshot): DocumentOf<typeof name> | null | undefined {
+                if (snapshot.metadata.hasPendingWrites) return undefined;
+                if (!snapshot.metadata.fromCache)
+                    return snapshot.exists() ? parseDocument(name, snapshot.data()) : null;
+                void connectivity.check();
+                return undefined;
+            }
+            return onSnapshot(doc(firestore, name, id), WITH_METADATA, (snapshot) => next(() => read(snapshot)), fail);
+        });
 
     return {
         watchQuery,

@@ -57,6 +57,17 @@ test('a client lists the shared folders granted to it and to its group, and no o
     await expect(ann.client.readDocument('folders', hidden)).rejects.toMatchObject({ code: 'forbidden' });
 });
 
+test("a newer server's document fails its reader, and not the whole client", async () => {
+    const groupId = await company.addGroup({ name: 'Future' });
+    await stack.db.groups.doc(groupId).update({ canCreateLink: 'on weekdays' });
+    const { client } = company.admin;
+    await expect(client.readDocument('groups', groupId)).rejects.toThrow('this version cannot read');
+    await expect(client.readQuery({ collection: 'groups', where: [['companyId', '==', company.id]] })).rejects.toThrow(
+        'this version cannot read',
+    );
+    await stack.db.groups.doc(groupId).delete();
+});
+
 test('a client learns why its session ended', async () => {
     const bob = await company.addUser('bob');
     const { sessionId } = await bob.client.session.claims();

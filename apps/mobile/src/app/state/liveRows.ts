@@ -40,7 +40,7 @@ export function useLiveRows<Name extends CollectionName>(source: RowSource<Name>
         let wantsCache = answer?.key !== key;
         let stopAwaitingNetwork: Unsubscribe | undefined;
         // Nothing may be cached once the session has ended, or it would outlive the wipe.
-        const remember = (rows: unknown[]): void => {
+        const remember = (rows: unknown[] | null): void => {
             if (client.session.get() === session) listCache.write(session.userId, key, rows);
         };
 
@@ -66,7 +66,7 @@ export function useLiveRows<Name extends CollectionName>(source: RowSource<Name>
                 }
                 wantsCache = false;
                 setAnswer({ key, rows: null, error });
-                remember([]);
+                remember(null);
             },
         });
         return () => {
