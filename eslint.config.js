@@ -26,14 +26,33 @@ const layerZones = [
     },
 ];
 
-const REACT = ['react', 'react-*', 'expo', 'expo-*'];
-const FIREBASE = ['firebase', 'firebase-*'];
-const NODE = ['node:*'];
-const workspacesBut = (...allowed) => ['@stowgate/*', ...allowed.map((name) => `!@stowgate/${name}`)];
-const forbid = (folder, group) => ({
-    files: [`${folder}/src/**`],
-    ignores: TESTS,
-    rules: { 'no-restricted-imports': ['error', { patterns: [{ group }] }] },
+const REACT = ['react', 'react-*', '@react-*', 'expo', 'expo-*', '@expo'];
+const FIREBASE = ['firebase', 'firebase-*', '@firebase'];
+
+const WORKSPACES = {
+    'packages/shared': { uses: [], never: [...REACT, ...FIREBASE] },
+    'packages/client': { uses: ['shared'], never: REACT },
+    'apps/mobile': { uses: ['shared', 'client'], never: [] },
+    'apps/agent': { uses: ['shared', 'client'], never: REACT, onNode: true },
+    'apps/server': { uses: ['shared'], never: REACT, onNode: true },
+};
+
+// Zones stop a relative path into another workspace, and patterns stop its name.
+const workspaceZones = Object.entries(WORKSPACES).map(([target, { uses }]) => ({
+    target,
+    from: Object.keys(WORKSPACES).filter((other) => other !== target && !uses.includes(other.split('/')[1])),
+}));
+
+const workspaceRules = Object.entries(WORKSPACES).map(([folder, { uses, never, onNode }]) => {
+    const group = [...never, '@stowgate/*', ...uses.map((name) => `!@stowgate/${name}`)];
+    return {
+        files: [`${folder}/src/**`, `${folder}/index.ts`],
+        ignores: TESTS,
+        rules: {
+            'no-restricted-imports': ['error', { patterns: [{ group }] }],
+            'import/no-nodejs-modules': onNode ? 'off' : 'error',
+        },
+    };
 });
 
 export default defineConfig(
@@ -45,7 +64,7 @@ export default defineConfig(
         settings: { 'import/ignore': ['node_modules'] },
         rules: {
             '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
-            'import/no-restricted-paths': ['error', { zones: [...featureZones, ...layerZones] }],
+            'import/no-restricted-paths': ['error', { zones: [...workspaceZones, ...featureZones, ...layerZones] }],
             // The compiler and Knip check these, and far faster.
             ...Object.fromEntries(
                 [
@@ -73,11 +92,7 @@ export default defineConfig(
             'import/no-cycle': ['error', { ignoreExternal: true }],
         },
     },
-    forbid('packages/shared', [...REACT, ...FIREBASE, ...NODE, ...workspacesBut()]),
-    forbid('packages/client', [...REACT, ...NODE, ...workspacesBut('shared')]),
-    forbid('apps/mobile', [...NODE, ...workspacesBut('shared', 'client')]),
-    forbid('apps/agent', [...REACT, ...workspacesBut('shared', 'client')]),
-    forbid('apps/server', [...REACT, ...workspacesBut('shared')]),
+    workspaceRules,
     // Playwright reads a fixture's needs from its first parameter, which must be a pattern even when empty.
     { files: TESTS, rules: { 'no-empty-pattern': 'off' } },
     {

@@ -1,5 +1,6 @@
+import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdir, rm, writeFile } from 'node:fs/promises';
+import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { sweep } from '@stowgate/server/jobs/sweep';
@@ -13,11 +14,12 @@ import { RUNTIMES, startStack, type Stack, type StackOptions } from '../stack/st
 import { choosePorts } from './ports';
 
 const SWEEP_INTERVAL_MS = 15 * MINUTE_MS;
+const USUAL = { state: '.dev', firstPort: 4600 };
 
 const options = program
     .name('npm run dev --')
     .description('Runs the emulators, the server, a demo company and the app.')
-    .option('--state <dir>', 'where data is kept between runs', '.dev')
+    .option('--state <dir>', 'where data is kept between runs', USUAL.state)
     .option('--no-app', 'run the server alone')
     .addOption(new Option('--runtime <name>', 'what serves the functions').choices(RUNTIMES).default('framework'))
     .parse()
@@ -25,15 +27,18 @@ const options = program
 
 const stateDir = path.resolve(process.env.INIT_CWD ?? '.', options.state);
 const stackFile = path.join(stateDir, 'stack.json');
+const logsDir = path.join(stateDir, 'logs');
 const interruption = new AbortController();
 const { signal } = interruption;
-const interrupted = once(signal, 'abort');
+const interrupted = once(signal, 'abort').then(() => console.log('\nSaving and stopping…'));
 for (const name of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(name, () => interruption.abort());
 
 async function announce({ serverUrl, settings }: Stack, appUrl: string | null): Promise<void> {
     const { authUrl, firestoreUrl, projectId, blobDir } = settings;
     const description = { appUrl, serverUrl, authUrl, firestoreUrl, projectId, blobDir, logins: DEMO_LOGINS };
-    await writeFile(stackFile, JSON.stringify(description, null, 4));
+    // A script that waits for the file must never find half of it.
+    await writeFile(`${stackFile}.draft`, JSON.stringify(description, null, 4));
+    await rename(`${stackFile}.draft`, stackFile);
     console.log(`\nStowgate is ready.\n${appUrl ? `  App     ${appUrl}\n` : ''}  Server  ${serverUrl}\n`);
     console.table(DEMO_LOGINS);
     console.log('Ctrl-C stops everything and keeps the data.');
@@ -41,21 +46,27 @@ async function announce({ serverUrl, settings }: Stack, appUrl: string | null): 
 
 async function run(): Promise<void> {
     await mkdir(stateDir, { recursive: true });
-    const ports = await choosePorts(stateDir);
+    // Ports are bound long after they are chosen, so stacks that start together must not look in the same place.
+    const firstPort = options.state === USUAL.state ? USUAL.firstPort : randomInt(20_000, 30_000);
+    const ports = await choosePorts(stateDir, firstPort, options.app);
     await rm(stackFile, { force: true });
     console.log('Starting the emulators and the server…');
     const stack = await startStack({ stateDir, ports, signal, runtime: options.runtime, keepData: true });
     const sweeps = setInterval(() => void sweep(stack.parts).catch(console.error), SWEEP_INTERVAL_MS);
     try {
-        await seedDemo(stack);
+        // Half a demo would pass for a whole one at the next start. So Ctrl-C waits for it, and a failure saves nothing.
+        await seedDemo(stack).catch(async (error: unknown) => {
+            await stack.services.emulators?.stop('SIGKILL');
+            throw new Error(`The demo company was not made (${String(error)}). See ${logsDir}`);
+        });
+        signal.throwIfAborted();
         if (options.app) {
             stack.services.app = await serveDevApp({ port: ports.app, serverUrl: stack.serverUrl, stateDir, signal });
         }
         await announce(stack, options.app ? `http://localhost:${ports.app}` : null);
         const exits = Object.entries(stack.services).map(([name, service]) => service.exited.then(() => name));
         const stopped = await Promise.race([interrupted.then(() => null), ...exits]);
-        if (stopped) throw new Error(`The process "${stopped}" ended. See ${path.join(stateDir, 'logs')}`);
-        console.log('\nSaving and stopping…');
+        if (stopped) throw new Error(`The process "${stopped}" ended. See ${logsDir}`);
     } finally {
         clearInterval(sweeps);
         await rm(stackFile, { force: true });

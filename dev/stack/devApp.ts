@@ -3,11 +3,13 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 
 import { bundleAppAssets } from '../../apps/mobile/scripts/bundleAssets.mts';
+import { loopbackUrl } from './emulators';
 import { packageBin, ROOT_DIR } from './paths';
-import { answers, startService, type Service } from './service';
+import { startService, type Service } from './service';
 
 const APP_DIR = path.join(ROOT_DIR, 'dev/app');
-const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', BROWSER: 'none' };
+// Unless it is headless, Expo announces itself to the local network and downloads a debugger.
+const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1', BROWSER: 'none' };
 
 interface DevAppOptions {
     port: number;
@@ -22,13 +24,21 @@ export async function serveDevApp({ port, serverUrl, stateDir, signal }: DevAppO
     return startService({
         name: 'The app',
         command: packageBin('expo'),
-        args: ['start', '--localhost', '--port', `${port}`],
+        args: ['start', '--dev-client', '--localhost', '--port', `${port}`],
         cwd: APP_DIR,
         env: { ...EXPO_ENV, EXPO_PUBLIC_SERVER_URL: serverUrl },
         logFile: path.join(stateDir, 'logs/app.log'),
-        isReady: () => answers(`http://localhost:${port}`),
+        isReady: () => hasBundled(loopbackUrl(port), signal),
         signal,
     });
+}
+
+/** Metro bundles at the first request, for which a visitor would wait before a blank page. */
+async function hasBundled(appUrl: string, signal: AbortSignal): Promise<boolean> {
+    const page = await (await fetch(appUrl, { signal })).text();
+    const script = /<script src="([^"]+)"/.exec(page)?.[1];
+    if (script) await (await fetch(new URL(script, appUrl), { signal })).arrayBuffer();
+    return script !== undefined;
 }
 
 /** A web build of the dev entry point, which talks to the front that serves it. */
@@ -39,7 +49,8 @@ export async function exportDevApp(outDir: string): Promise<void> {
         ['export', '--platform', 'web', '--no-minify', '--output-dir', outDir],
         {
             cwd: APP_DIR,
-            env: { ...process.env, ...EXPO_ENV },
+            // A release's address, left in the shell, would point the tests at a real server.
+            env: { ...process.env, ...EXPO_ENV, EXPO_PUBLIC_SERVER_URL: undefined },
         },
     );
 }

@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { closeSync, mkdirSync, openSync } from 'node:fs';
 import path from 'node:path';
@@ -42,24 +42,19 @@ export async function startService(options: ServiceOptions): Promise<Service> {
     await once(child, 'spawn');
     const pid = Number(child.pid);
 
-    function killGroup(): void {
-        try {
-            process.kill(-pid, 'SIGKILL');
-        } catch {
-            // The group has already gone.
-        }
-    }
-    process.once('exit', killGroup);
+    const killAll = (): void => killFamily(pid);
+    process.once('exit', killAll);
     let running = true;
     const exited = once(child, 'exit').finally(() => {
         running = false;
-        process.off('exit', killGroup);
-        killGroup();
+        process.off('exit', killAll);
+        killAll();
     });
 
     async function stop(signal: NodeJS.Signals = 'SIGINT'): Promise<void> {
-        const overdue = setTimeout(killGroup, STOP_WITHIN_MS);
-        child.kill(signal);
+        const overdue = setTimeout(killAll, STOP_WITHIN_MS);
+        if (signal === 'SIGKILL' && running) killAll();
+        else child.kill(signal);
         await exited;
         clearTimeout(overdue);
     }
@@ -73,6 +68,19 @@ export async function startService(options: ServiceOptions): Promise<Service> {
         await sleep(100);
     }
     return { pid, exited, stop };
+}
+
+/** The Firebase CLI gives the Firestore emulator a process group of its own, where it would outlive the CLI's. */
+function killFamily(pid: number): void {
+    const listing = spawnSync('pgrep', ['-P', `${pid}`], { encoding: 'utf8' });
+    const children = listing.status === 0 ? listing.stdout.trim().split('\n').map(Number) : [];
+    for (const leader of [pid, ...children]) {
+        try {
+            process.kill(-leader, 'SIGKILL');
+        } catch {
+            // It has already gone, or leads no group.
+        }
+    }
 }
 
 export async function answers(url: string): Promise<boolean> {

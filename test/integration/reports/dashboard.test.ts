@@ -120,7 +120,8 @@ test('a long history costs the dashboard few reads, and all of it is exported', 
     events.push(...Array.from({ length: 5_050 }, () => transferEvent(company.id, end, { userId: company.admin.id })));
     await storeEvents(stack, events);
     stack.clock.set(NOW);
-    await sweep(stack.parts);
+    // A sweep stops after a minute, however slow the machine, but always rolls up one step of 4,000 events.
+    for (let swept = 0; swept < events.length; swept += 4_000) await sweep(stack.parts);
 
     expect(await documentsReadBy(() => company.admin.call('dashboard', { period: '30d' }))).toBeLessThan(60);
     await expectRecount(company, events);

@@ -1,5 +1,6 @@
 import { Refusal } from '@stowgate/shared';
 import { GrpcStatus } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
 import pRetry from 'p-retry';
 
 const LOST_RACE_CODES: unknown[] = [GrpcStatus.FAILED_PRECONDITION, GrpcStatus.ALREADY_EXISTS, GrpcStatus.ABORTED];
@@ -24,6 +25,9 @@ export async function retryLostRaces<Result>(attempt: () => Promise<Result>): Pr
             shouldRetry: ({ error }) => lostRace(error),
         });
     } catch (error) {
-        throw lostRace(error) ? new Refusal('busy') : error;
+        if (!lostRace(error)) throw error;
+        // An index that is missing or still being built has the code of a lost race, and shows only here.
+        logger.warn('Gave up on a commit', { cause: String(error) });
+        throw new Refusal('busy');
     }
 }
