@@ -1,6 +1,6 @@
 import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { cp, mkdtemp } from 'node:fs/promises';
+import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
@@ -81,11 +81,17 @@ export async function startDeployment(sourceDir: string, masterKeys: string, bac
         connect: async () => clients[clients.push(await connect({ serverUrl })) - 1],
         operator: (...args: string[]) => run(process.execPath, ['operator.js', ...args], { cwd: sourceDir, env }),
         /** The emulator's counterpart of `gcloud firestore export`. */
-        exportFirestore: (dir: string) =>
-            run('firebase', ['emulators:export', dir, '--only', 'firestore', '--project', AUTH_PROJECT_ID], {
+        async exportFirestore(dir: string) {
+            await run('firebase', ['emulators:export', dir, '--project', AUTH_PROJECT_ID], {
                 cwd: stateDir,
                 env: { TMPDIR: path.join(stateDir, 'tmp'), METADATA_SERVER_DETECTION: 'none', NO_UPDATE_NOTIFIER: '1' },
-            }),
+            });
+            // That also saved the Firebase accounts, which a real backup lacks.
+            const contentsFile = path.join(dir, 'firebase-export-metadata.json');
+            const { auth, ...contents } = JSON.parse(await readFile(contentsFile, 'utf8'));
+            await rm(path.join(dir, auth.path), { recursive: true });
+            await writeFile(contentsFile, JSON.stringify(contents));
+        },
         async destroy() {
             await Promise.allSettled(clients.map((client) => client.close()));
             await Promise.all([front.stop(), ...[emulators, ...instances].map((service) => service.stop('SIGKILL'))]);

@@ -13,12 +13,12 @@ import { createDevParts } from '@stowgate/dev/server/devParts';
 import { freePort, LOOPBACK, loopbackUrl } from '@stowgate/dev/stack/emulators';
 import { FUNCTION_NAMES, startFront } from '@stowgate/dev/stack/front';
 import { RULES_FILE } from '@stowgate/dev/stack/paths';
-import { webBuildIn } from '@stowgate/dev/stack/webBuild';
 import { createFunctions } from '@stowgate/server/createFunctions';
 import type { ServerParts } from '@stowgate/server/parts';
 
 import { recordIndexUsage } from './indexes';
-import { SERVER_ASSETS_DIR, WEB_BUILD_DIR } from './paths';
+import { SERVER_ASSETS_DIR } from './paths';
+import { hostedWebBuild } from './webBuild';
 
 export type TestStack = Awaited<ReturnType<typeof startTestStack>>;
 
@@ -28,7 +28,7 @@ export type TestStack = Awaited<ReturnType<typeof startTestStack>>;
  */
 export async function startTestStack({ instances = 1, adjust = (parts: ServerParts) => parts } = {}) {
     const dir = await mkdtemp(path.join(os.tmpdir(), 'stowgate-test-'));
-    const front = await startFront(await freePort(), { api: [], blobs: [], links: [] }, webBuildIn(WEB_BUILD_DIR));
+    const front = await startFront(await freePort(), { api: [], blobs: [], links: [] }, hostedWebBuild());
     const settings = {
         projectId: `demo-${randomBytes(6).toString('hex')}`,
         frontUrl: front.url,

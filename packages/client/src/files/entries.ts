@@ -1,6 +1,9 @@
-import { inGroupsOf, MAX_BATCH_ITEMS, type EntryRef, type Placed, type RefusedItem } from '@stowgate/shared';
+import { inGroupsOf, type EntryRef, type Placed, type RefusedItem } from '@stowgate/shared';
 
 import type { Client } from '../client';
+
+/** Deleting or restoring rewrites a name's whole search index, and 200 long names would pass a commit's 10 MiB. */
+const ENTRIES_A_CALL = 100;
 
 type Calling = Pick<Client, 'call'>;
 
@@ -48,7 +51,7 @@ async function inBatches<Result>(
     send: (items: EntryRef[]) => Promise<{ results: Result[] }>,
 ): Promise<Result[]> {
     const results: Result[] = [];
-    for (const items of inGroupsOf(MAX_BATCH_ITEMS, entries)) results.push(...(await send(items)).results);
+    for (const items of inGroupsOf(ENTRIES_A_CALL, entries)) results.push(...(await send(items)).results);
     return results;
 }
 
