@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 
 import { createSpeedMeter } from './speedMeter';
 import { summarize } from './summary';
-import { afterEvent, newTransfer } from './transferEvents';
+import { afterEvent, identityOf, newTransfer } from './transferEvents';
 import { describePace } from './wording';
 
 const file = { id: 'pick', name: 'a.bin', sizeBytes: 100, modifiedMs: 5 };
@@ -36,6 +36,8 @@ test('the same file picked again goes on, and a changed one starts again', () =>
     expect(pickedAgain({})).toMatchObject({ state: 'queued', uploadId: 'first', bytesDone: 40 });
     expect(pickedAgain({ sizeBytes: 120 })).toMatchObject({ uploadId: null, bytesDone: 0, bytesTotal: 120 });
     expect(pickedAgain({ modifiedMs: 6 })).toMatchObject({ uploadId: null, bytesDone: 0 });
+    const photo = { ...file, modifiedMs: null };
+    expect(identityOf({ ...photo, id: 'again' })).not.toBe(identityOf(photo));
 });
 
 test('overall progress counts what finished during the work in hand, and nothing earlier', () => {

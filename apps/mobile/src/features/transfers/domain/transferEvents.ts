@@ -59,12 +59,12 @@ function refused(transfer: Transfer, refusal: Refusal): Transfer {
 
 function withFile(transfer: Transfer, file: PickedFile): Transfer {
     if (transfer.job.kind !== 'upload') return transfer;
-    const anew = !isSameFile(transfer.job.file, file) && { uploadId: null, bytesDone: 0, bytesTotal: file.sizeBytes };
+    const isAnother = identityOf(transfer.job.file) !== identityOf(file);
+    const anew = isAnother && { uploadId: null, bytesDone: 0, bytesTotal: file.sizeBytes };
     return { ...transfer, ...anew, state: 'queued', job: { ...transfer.job, file } };
 }
 
-/** Without a modified time, two photos of one name and size could still differ. */
-export function isSameFile(one: PickedFile, other: PickedFile): boolean {
-    const sameTime = one.modifiedMs !== null && one.modifiedMs === other.modifiedMs;
-    return sameTime && one.name === other.name && one.sizeBytes === other.sizeBytes;
+/** The same for two picks of one file. Without a modified time, two photos of one name and size could still differ. */
+export function identityOf({ id, name, sizeBytes, modifiedMs }: PickedFile): string {
+    return modifiedMs === null ? id : `${modifiedMs}/${sizeBytes}/${name}`;
 }

@@ -6,7 +6,7 @@ import { asRefusal } from '../../../app/state/errors';
 import { downloadedFiles } from '../../../services/downloadedFiles';
 import type { PickedFile } from '../../../services/localFileTypes';
 import { pickedFiles } from '../../../services/pickedFiles';
-import { isSameFile, newTransfer } from '../domain/transferEvents';
+import { identityOf, newTransfer } from '../domain/transferEvents';
 import { isActive, isDownload, isFinished, type Transfer, type TransferRequest } from '../model/transfer';
 import type { QueueStorage } from './queueStorage';
 import { discardLocalCopy, type Carriers } from './runTransfer';
@@ -31,6 +31,14 @@ export interface TransferQueue {
     stop(): void;
 }
 
+interface UploadJob {
+    file: PickedFile;
+    folderId: string;
+    onClash: ClashChoice;
+}
+
+const errandOf = ({ folderId, onClash, file }: UploadJob): string => `${folderId}/${onClash}/${identityOf(file)}`;
+
 export function startTransferQueue(carriers: Carriers, storage: QueueStorage): TransferQueue {
     const store = createTransferStore(storage);
     const settled = createObservable<Transfer | null>(null);
@@ -45,7 +53,7 @@ export function startTransferQueue(carriers: Carriers, storage: QueueStorage): T
         };
     }
 
-    const unfinishedUploads = (): (Transfer & { file: PickedFile; folderId: string; onClash: ClashChoice })[] =>
+    const unfinishedUploads = (): (Transfer & UploadJob)[] =>
         store
             .all()
             .flatMap((transfer) =>
@@ -61,20 +69,16 @@ export function startTransferQueue(carriers: Carriers, storage: QueueStorage): T
     }
 
     function add(requests: TransferRequest[]): void {
-        const stopped = new Set(unfinishedUploads().filter((upload) => !isActive(upload)));
+        const stopped = unfinishedUploads().filter((upload) => !isActive(upload));
+        const byErrand = new Map(stopped.map((upload) => [errandOf(upload), upload]));
         for (const request of requests) {
             const { job } = request;
-            const earlier =
-                job.kind === 'upload' &&
-                [...stopped].find(
-                    ({ folderId, onClash, file }) =>
-                        folderId === job.folderId && onClash === job.onClash && isSameFile(file, job.file),
-                );
+            const earlier = job.kind === 'upload' && byErrand.get(errandOf(job));
             if (!earlier) {
                 admit(newTransfer(randomUUID(), request, Date.now()));
                 continue;
             }
-            stopped.delete(earlier);
+            byErrand.delete(errandOf(job));
             giveFile(earlier, job.file);
         }
     }
@@ -97,17 +101,16 @@ export function startTransferQueue(carriers: Carriers, storage: QueueStorage): T
     }
 
     function supply(id: string, picks: PickedFile[]): void {
-        const waiting = new Set(unfinishedUploads().filter(({ state }) => state === 'needsFile'));
+        const waiting = unfinishedUploads().filter(({ state }) => state === 'needsFile');
+        const asking = waiting.find((upload) => upload.id === id);
+        const answer = picks.find(({ name }) => name === asking?.name);
+        const others = waiting.filter((upload) => !answer || upload !== asking);
+        const byIdentity = new Map(others.map((upload) => [identityOf(upload.file), upload]));
         for (const pick of picks) {
-            const upload =
-                [...waiting].find((candidate) => candidate.id === id && candidate.name === pick.name) ??
-                [...waiting].find(({ file }) => isSameFile(file, pick));
-            if (!upload) {
-                pickedFiles.release(pick);
-                continue;
-            }
-            waiting.delete(upload);
-            giveFile(upload, pick);
+            const upload = pick === answer ? asking : byIdentity.get(identityOf(pick));
+            byIdentity.delete(identityOf(pick));
+            if (upload) giveFile(upload, pick);
+            else pickedFiles.release(pick);
         }
     }
 
