@@ -32,6 +32,8 @@ const interruption = new AbortController();
 const { signal } = interruption;
 const interrupted = once(signal, 'abort').then(() => console.log('\nSaving and stopping…'));
 for (const name of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(name, () => interruption.abort());
+// A closed terminal or pipe takes the output with it, which must not end the launcher before it has saved.
+for (const output of [process.stdout, process.stderr]) output.on('error', () => undefined);
 
 async function announce({ serverUrl, settings }: Stack, appUrl: string | null): Promise<void> {
     const { authUrl, firestoreUrl, projectId, blobDir } = settings;

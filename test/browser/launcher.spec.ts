@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
-import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { text } from 'node:stream/consumers';
@@ -24,19 +24,28 @@ function startLauncher(stateDir: string, env = {}) {
         env: { ...process.env, FORCE_COLOR: undefined, ...env },
         detached: true,
     });
-    const ended = Promise.all([once(child, 'exit'), text(child.stdout), text(child.stderr)]).then(
-        ([[exitCode], output, errors]) => ({ exitCode, output, errors }),
-    );
+    let output = '';
+    child.stdout.on('data', (printed) => (output += printed));
+    const ended = Promise.all([once(child, 'exit'), text(child.stderr)]).then(([[exitCode], errors]) => ({
+        exitCode,
+        output,
+        errors,
+    }));
     const hasEnded = () => (child.exitCode ?? child.signalCode) !== null;
     const stackFile = path.join(stateDir, 'stack.json');
     return {
         ended,
         async ready() {
             await expect.poll(() => existsSync(stackFile) || hasEnded(), { timeout: 8 * MINUTE_MS }).toBe(true);
-            if (hasEnded()) throw new Error((await ended).errors);
+            if (hasEnded()) {
+                await cp(path.join(stateDir, 'logs'), base.info().outputPath('logs'), { recursive: true });
+                throw new Error((await ended).errors);
+            }
             return JSON.parse(await readFile(stackFile, 'utf8'));
         },
         pressCtrlC() {
+            // As in `npm run dev | tee log`, where the reader goes first.
+            child.stdout.destroy();
             if (!hasEnded()) process.kill(-child.pid, 'SIGINT');
             return ended;
         },
