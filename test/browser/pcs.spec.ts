@@ -1,13 +1,15 @@
 import { randomBytes } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
 
-import { CHUNK_BYTES, PC_SILENCE_MS } from '@stowgate/shared';
+import { BLOB_HEADERS, CHUNK_BYTES, PC_SILENCE_MS, RELAY_SILENCE_MS } from '@stowgate/shared';
 
 import { PC_NAME, signedInPc, stopAgents } from '../support/agent';
+import { button, downloadFrom } from './fileSteps';
 import { checkScreen, expect, openTab, signIn, test } from './fixtures';
 
 const OFFLINE_SINCE = /^PC is offline since \d+ \w+ \d{4}, \d\d:\d\d$/;
 
+// Not the server's time zone, so that a time worded there shows as wrong.
+test.use({ timezoneId: 'Pacific/Chatham' });
 test.afterEach(stopAgents);
 
 test('check 12: a PC that was stopped or killed shows offline since when, and cannot be opened', async ({
@@ -42,7 +44,7 @@ test('check 12: a PC that was stopped or killed shows offline since when, and ca
 });
 
 test('browses a PC and downloads from it, says when it goes away, and retries', async ({ page, stack, company }) => {
-    const video = randomBytes(CHUNK_BYTES + 100);
+    const video = randomBytes(CHUNK_BYTES + 1_000_000);
     const [pc] = await Promise.all([signedInPc(stack, company.admin), signIn(page, company.admin)]);
     await pc.write({
         'Work/R&D #2 + 15%/Site visit.mp4': video,
@@ -58,22 +60,38 @@ test('browses a PC and downloads from it, says when it goes away, and retries', 
 
     await serving.kill();
     await folder.click();
-    await expect(page.getByRole('alert').filter({ hasText: OFFLINE_SINCE })).toBeVisible({ timeout: 30_000 });
+    const gone = page.getByRole('alert').filter({ hasText: OFFLINE_SINCE });
+    await expect(gone).toBeVisible({ timeout: 30_000 });
+    const [presence] = (await stack.db.pcSessions.where('userId', '==', company.admin.id).get()).docs;
+    const lastSeen = await page.evaluate((at) => at.toTimeString().slice(0, 5), presence.data().lastSeenAt);
+    await expect(gone).toContainText(lastSeen);
     await checkScreen(page, 'pc-gone');
-    await pc.serve('Work');
+    const restarted = await pc.serve('Work');
     await page.getByRole('button', { name: 'Retry' }).click();
     await expect(page.getByText('Read-only · 3 items')).toBeVisible();
     await checkScreen(page, 'pc-folder');
 
     await page.reload();
+    await expect(page.getByText('Read-only · 3 items')).toBeVisible();
     await page.getByRole('searchbox').fill('visit');
     await expect(page.getByText('Read-only · 1 item')).toBeVisible();
-    const saving = page.waitForEvent('download');
-    await page.getByRole('button', { name: 'Download Site visit.mp4' }).click();
-    const saved = await saving;
-    expect(saved.suggestedFilename()).toBe('Site visit.mp4');
-    expect((await readFile(await saved.path())).equals(video)).toBe(true);
+    const isLastChunk = ({ headers }) => headers[BLOB_HEADERS.index] === '1';
+    stack.front.mishapFor = (sent) => (isLastChunk(sent) ? { kind: 'dropRequest' } : undefined);
+    const saved = await downloadFrom(page, async () => {
+        await button(page, 'Download Site visit.mp4').click();
+        await page.getByText('Work', { exact: true }).click();
+        await expect(page.getByRole('heading', { name: 'Work' })).toBeVisible();
+        await page.getByRole('button', { name: /^Transfers: / }).click();
+        const transfer = page.getByTestId('stowgate.transfers.row');
+        await expect(transfer).toContainText('8.3 MB of 9.3 MB');
 
-    await page.getByText('Work', { exact: true }).click();
-    await expect(page.getByRole('heading', { name: 'Work' })).toBeVisible();
+        await restarted.kill();
+        stack.clock.advance(RELAY_SILENCE_MS);
+        await expect(transfer).toContainText('The PC stopped sending the file');
+        stack.clock.reset();
+        stack.front.mishapFor = () => undefined;
+        await pc.serve('Work');
+        await button(page, 'Retry Site visit.mp4').click();
+    });
+    expect([saved.name, saved.content.equals(video)]).toEqual(['Site visit.mp4', true]);
 });

@@ -21,6 +21,15 @@ export async function stopAgents() {
     await Promise.all([...running].map((kill) => kill()));
 }
 
+/** Gives standard output, and throws unless the command succeeded. */
+export function succeeding(run: (args: string[]) => Promise<{ code: unknown; stdout: string; stderr: string }>) {
+    return async (...args: string[]) => {
+        const { code, stdout, stderr } = await run(args);
+        if (code !== 0) throw new Error(`stowgate ${args.join(' ')} exited with ${code}: ${stderr}`);
+        return stdout;
+    };
+}
+
 /** The built agent, outside the checkout, with settings and a working folder of its own. */
 export async function newPc(stack: TestStack) {
     const program = path.join(stack.dir, 'stowgate.mjs');
@@ -48,7 +57,8 @@ export async function newPc(stack: TestStack) {
                 if (hasEnded) throw new Error(`The agent ended without "${text}": ${output.stderr}`);
             }
         }
-        return { pid: child.pid, ended, stop, kill, prints };
+        const stopReading = () => (child.stdout.destroy(), child.stderr.destroy(), ended);
+        return { pid: child.pid, ended, stop, kill, prints, stopReading };
     }
 
     const run = (args: string[], input?: string) => start(args, input).ended;
@@ -67,12 +77,7 @@ export async function newPc(stack: TestStack) {
         settingsDir,
         start,
         run,
-        /** Gives standard output, and throws unless the command succeeded. */
-        async ok(...args: string[]) {
-            const { code, stdout, stderr } = await run(args);
-            if (code !== 0) throw new Error(`stowgate ${args.join(' ')} exited with ${code}: ${stderr}`);
-            return stdout;
-        },
+        ok: succeeding(run),
         login: (login: Login, ...laterLines: string[]) =>
             run([...loginArgs(login), '--password-stdin'], [login.password, ...laterLines].join('\n')),
         async serve(...roots: string[]) {

@@ -1,16 +1,14 @@
-import { explain } from './app/errors';
-import { createProgram } from './app/program';
-import { flushOutput, printNote } from './terminal/output';
+import { hasErrorCode } from './app/errors';
+import { runCommand } from './app/program';
+import { flushOutput } from './terminal/output';
 
-// A reader that leaves early, such as `head`, is no reason for a stack trace.
-process.stdout.on('error', (error: NodeJS.ErrnoException) => process.exit(error.code === 'EPIPE' ? 0 : 1));
+// A reader that leaves early, such as `head`, neither stops the work nor changes its exit code.
+process.stdout.on('error', (error) => {
+    if (!hasErrorCode(error, 'EPIPE')) process.exit(1);
+});
+process.stderr.on('error', () => undefined);
 
-try {
-    await createProgram().parseAsync();
-} catch (error) {
-    printNote(`stowgate: ${explain(error)}`);
-    process.exitCode = 1;
-}
+await runCommand(process.argv.slice(2));
 await flushOutput();
 // Firebase's connections would hold the process open for up to a minute more.
 process.exit();

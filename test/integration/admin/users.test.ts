@@ -91,6 +91,7 @@ describe('Emergency Lock', () => {
         const { id: userId, client } = await company.addUser('kim');
         const { sessionId } = await client.session.claims();
         const reasonFor = async (id: string) => (await stack.post('whySessionEnded', { sessionId: id })).result.endedBy;
+        expect(await reasonFor(sessionId)).toBe(null);
         await admin.call('lockUser', { userId });
         expect([await reasonFor(sessionId), await reasonFor(randomUUID())]).toEqual(['locked', 'signed_out']);
         await admin.call('unlockUser', { userId });

@@ -1,28 +1,52 @@
 import { randomBytes } from 'node:crypto';
-import { readdir, rm, symlink, utimes, writeFile } from 'node:fs/promises';
+import { readdir, rm, symlink, truncate, utimes, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { BLOB_HEADERS, CHUNK_BYTES } from '@stowgate/shared';
 import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
 
-import { signedInPc, stopAgents } from '../../support/agent';
+import { signedInPc, stopAgents, succeeding } from '../../support/agent';
 import { newCompany } from '../../support/company';
 import { startTestStack } from '../../support/stack';
 
 const PATIENCE = { timeout: 30_000 };
 
-let stack, company, ann, pc;
+vi.mock('@stowgate/agent/services/connection', async (original) => ({
+    ...(await original()),
+    connectSignedIn: async () => ann.client,
+}));
+
+let stack, company, ann, pc, program;
 beforeAll(async () => {
     stack = await startTestStack();
     company = await newCompany(stack);
     ann = await company.addUser('ann');
     pc = await signedInPc(stack, ann);
+    vi.stubEnv('STOWGATE_HOME', pc.settingsDir);
+    program = await import('@stowgate/agent/app/program');
 });
 afterEach(() => void (stack.front.mishapFor = () => undefined));
 afterAll(() => stopAgents().then(() => stack.stop()));
 
+/** A command in this process, on Ann's connection. The built agent takes a second to start, so few cases use it. */
+async function run(args) {
+    const output = { stdout: '', stderr: '' };
+    const spies = Object.keys(output).map((name) =>
+        vi.spyOn(process, name, 'get').mockReturnValue({ write: (text) => (output[name] += text) }),
+    );
+    const startedIn = process.cwd();
+    process.chdir(pc.dir);
+    await program.runCommand(args);
+    process.chdir(startedIn);
+    for (const spy of spies) spy.mockRestore();
+    const code = process.exitCode ?? 0;
+    process.exitCode = undefined;
+    return { code, ...output };
+}
+
+const ok = succeeding(run);
 const at = (name) => path.join(pc.dir, name);
-const namesIn = async (remote) => JSON.parse(await pc.ok('ls', remote, '--json')).map(({ name }) => name);
+const namesIn = async (remote) => JSON.parse(await ok('ls', remote, '--json')).map(({ name }) => name);
 const countOf = async (query) => (await query.count().get()).data().count;
 
 /** Notes which chunks are asked for with `method`, and loses the requests for those from `lostFrom` on. */
@@ -40,14 +64,14 @@ function watchChunks(method, lostFrom = Infinity) {
 test('put, ls, link and rm work in a shared folder, and a clash keeps both', async () => {
     await company.addSharedFolder('Sales', [[ann, 'upload']]);
     await pc.write({ 'a/見積書 15%.txt': 'first', 'b/見積書 15%.txt': 'other' });
-    expect(await pc.run(['put', 'a/見積書 15%.txt', '/Shared/sales/2027/Q1'])).toEqual({
+    expect(await run(['put', 'a/見積書 15%.txt', '/Shared/sales/2027/Q1'])).toEqual({
         code: 0,
         stdout: 'Sent 1 file (5 B)\n',
         stderr: '',
     });
     const folder = '/Shared/Sales/2027/Q1';
-    await pc.ok('put', 'b/見積書 15%.txt', folder);
-    expect(await pc.ok('put', 'b/見積書 15%.txt', folder)).toBe('Sent 0 files (0 B), 1 already there\n');
+    await ok('put', 'b/見積書 15%.txt', folder);
+    expect(await ok('put', 'b/見積書 15%.txt', folder)).toBe('Sent 0 files (0 B), 1 already there\n');
 
     const { stdout: url } = await pc.run(
         ['link', `${folder}/見積書 15%.txt`, '--max', '2', '--password-stdin'],
@@ -56,20 +80,42 @@ test('put, ls, link and rm work in a shared folder, and a clash keeps both', asy
     const response = await fetch(url.trim(), { method: 'POST', body: new URLSearchParams({ password: 'open' }) });
     expect(await response.text()).toBe('first');
 
-    await pc.ok('rm', `${folder}/見積書 15%.txt`);
-    expect(JSON.parse(await pc.ok('ls', folder, '--json'))).toEqual([
+    await ok('rm', `${folder}/見積書 15%.txt`);
+    expect(JSON.parse(await ok('ls', folder, '--json'))).toEqual([
         { name: '見積書 15% (2).txt', kind: 'file', sizeBytes: 5 },
     ]);
 });
 
+test('paths may end in a slash, differ in case or be given twice, and a full quota fails only what is over', async () => {
+    expect(await ok('ls')).toBe('My Box/\nShared/\n');
+    await pc.write({ 'scans/small': 'x', 'scans/large': 'x'.repeat(11) });
+    const { usedBytes, quotaBytes } = await ann.stored();
+    await stack.db.users.doc(ann.id).update({ quotaBytes: usedBytes + 10 });
+    const sent = await run(['put', 'scans/', './scans', '/my box/Inbox/']);
+    await stack.db.users.doc(ann.id).update({ quotaBytes });
+    expect(sent).toMatchObject({ code: 1, stdout: 'Sent 1 file (1 B), 1 failed\n' });
+    expect(sent.stderr).toMatch(/^Failed: .*large: Not enough space: \d+ B free\n$/);
+    expect(await namesIn('/MY BOX/inbox/Scans/')).toEqual(['small']);
+    expect(await ok('status')).toMatch(/^Signed in as Ann \(ann\) at .*\n\d+ B of 10 GB used\n$/);
+});
+
+test('a reader that leaves the pipe neither stops the work nor hides a failure', async () => {
+    await pc.write({ 'piped/a.txt': 'a', 'piped/huge': '' });
+    await truncate(at('piped/huge'), 5_000_000_001);
+    await symlink('a.txt', at('piped/noted link'));
+    expect((await pc.start(['backup', 'piped', '/My Box/Piped']).stopReading()).code).toBe(1);
+    expect(await namesIn('/My Box/Piped')).toEqual(['a.txt']);
+});
+
 test.each([
+    [['get', '/My Box', 'settings/settings.json'], 'settings/settings.json is not a folder'],
     [['ls', '/My Box/nothing'], 'There is no file or folder at "/My Box/nothing"'],
     [['get', '/Elsewhere', '.'], 'A remote path starts with "/My Box" or "/Shared/<name>"'],
     [['rm', '/My Box'], '"My Box" itself cannot be deleted, only what is in it'],
     [['put', 'gone\u001b[2J.txt', '/My Box'], 'gone\\u001b[2J.txt: no such file or directory'],
     [['link', '/My Box/a', '--days', '31'], '--days: Enter a whole number from 1 to 30'],
 ])('%j fails with one clear line', async (args, message) => {
-    expect(await pc.run(args)).toEqual({ code: 1, stdout: '', stderr: `stowgate: ${message}\n` });
+    expect(await run(args)).toEqual({ code: 1, stdout: '', stderr: `stowgate: ${message}\n` });
 });
 
 test('after a kill, put and get move only what is missing', async () => {
@@ -83,7 +129,7 @@ test('after a kill, put and get move only what is missing', async () => {
     }, PATIENCE);
     await putting.kill();
     const sent = watchChunks('PUT');
-    await pc.ok('put', 'video.mp4', '/My Box');
+    await ok('put', 'video.mp4', '/My Box');
     expect(sent).toEqual([2]);
     expect((await ann.stored()).reservedBytes).toBe(0);
 
@@ -95,7 +141,7 @@ test('after a kill, put and get move only what is missing', async () => {
     }, PATIENCE);
     await getting.kill();
     const fetched = watchChunks('GET');
-    await pc.ok('get', '/My Box/video.mp4', 'resumed');
+    await ok('get', '/My Box/video.mp4', 'resumed');
     expect(fetched).toEqual([2]);
     expect(await readdir(at('resumed'))).toEqual(['video.mp4']);
     expect((await pc.bytesOf('resumed/video.mp4')).equals(video)).toBe(true);
@@ -111,18 +157,18 @@ test('a backup goes in batches and comes back the same, and a second run sends n
     });
     let requests = 0;
     stack.front.mishapFor = () => void (requests += 1);
-    expect(await pc.ok('backup', 'tree', '/My Box/Tree')).toMatch(/^Sent 122 files/);
+    expect(await ok('backup', 'tree', '/My Box/Tree')).toMatch(/^Sent 122 files/);
     expect(requests).toBeLessThan(60);
 
-    await pc.ok('get', '/My Box/Tree', 'restored');
+    await ok('get', '/My Box/Tree', 'restored');
     expect(await pc.read('restored/Tree')).toEqual(await pc.read('tree'));
     const rows = await countOf(stack.db.transferEvents);
-    expect(await pc.ok('backup', 'tree', '/My Box/Tree')).toBe('Sent 0 files (0 B), 122 already there\n');
+    expect(await ok('backup', 'tree', '/My Box/Tree')).toBe('Sent 0 files (0 B), 122 already there\n');
     expect(await countOf(stack.db.transferEvents)).toBe(rows);
 });
 
 test('a backup keeps versions, never deletes, loses no awkward name, and goes on past what it cannot read', async () => {
-    const backUp = () => pc.run(['backup', 'odd', '/My Box/Odd']);
+    const backUp = () => run(['backup', 'odd', '/My Box/Odd']);
     await pc.write({ 'odd/Plan.md': 'upper', 'odd/plan.md': 'lower', 'odd/two\nlines': 'x', 'odd/ledger': 'old' });
     await utimes(at('odd/ledger'), 1000, 1000);
     await symlink(at('settings'), at('odd/link'));
@@ -139,7 +185,7 @@ test('a backup keeps versions, never deletes, loses no awkward name, and goes on
     await utimes(at('odd/ledger'), 1000, 1000);
     expect((await backUp()).stdout).toBe('Sent 1 file (3 B), 2 already there, 1 failed\n');
     expect(await countOf(stack.db.fileVersions)).toBe(1);
-    await pc.ok('get', '/My Box/Odd', 'restored');
+    await ok('get', '/My Box/Odd', 'restored');
     expect(await pc.read('restored/Odd')).toEqual({
         'Plan.md': 'upper',
         'plan (2).md': 'lower',
@@ -160,15 +206,15 @@ test('backup --watch sends what changes', async () => {
 
 test('get overwrites a different file only when asked, and never follows a link out of its target', async () => {
     await pc.write({ 'docs/a.txt': 'theirs', 'docs/b.txt': 'b', 'docs/sub/c.txt': 'c' });
-    await pc.ok('put', 'docs', '/My Box');
+    await ok('put', 'docs', '/My Box');
     await pc.write({ 'target/docs/a.txt': 'my own', 'outside/b.txt': 'untouched' });
     await symlink(at('outside'), at('target/docs/sub'));
     await symlink(at('outside/b.txt'), at('target/docs/b.txt'));
 
-    const refused = await pc.run(['get', '/My Box/docs', 'target']);
+    const refused = await run(['get', '/My Box/docs', 'target']);
     expect(refused).toMatchObject({ code: 1, stdout: 'Received 0 files (0 B), 3 failed\n' });
     expect(String(await pc.bytesOf('target/docs/a.txt'))).toBe('my own');
-    expect((await pc.run(['get', '/My Box/docs', 'target', '--overwrite'])).stdout).toMatch(/^Received 2 .* 1 failed/);
+    expect((await run(['get', '/My Box/docs', 'target', '--overwrite'])).stdout).toMatch(/^Received 2 .* 1 failed/);
     expect(String(await pc.bytesOf('target/docs/a.txt'))).toBe('theirs');
     expect(await pc.read('outside')).toEqual({ 'b.txt': 'untouched' });
 });

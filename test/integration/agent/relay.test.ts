@@ -1,6 +1,8 @@
 import { execFileSync } from 'node:child_process';
 import { randomBytes, randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { readdir, symlink, truncate } from 'node:fs/promises';
+import { createServer } from 'node:net';
 import path from 'node:path';
 
 import { downloadFromPc, writePresence } from '@stowgate/client';
@@ -25,6 +27,7 @@ import { startTestStack } from '../../support/stack';
 const VIDEO = randomBytes(2 * CHUNK_BYTES + 5);
 const PATIENCE = { timeout: 30_000 };
 
+const socketFile = createServer();
 let stack, company, ann, pc, serving, deviceId;
 beforeAll(async () => {
     stack = await startTestStack();
@@ -45,11 +48,16 @@ beforeAll(async () => {
     await symlink(at('work/.ssh/key'), at('work/disguised'));
     await symlink(at('work/Plans'), at('work/shortcut'));
     execFileSync('mkfifo', [at('work/pipe')]);
+    await once(socketFile.listen(at('work/socket')), 'listening');
     serving = await pc.serve('work', 'scans');
     [{ deviceId }] = await pcsOf(ann);
 });
 afterEach(() => stack.clock.reset());
-afterAll(() => stopAgents().then(() => stack.stop()));
+afterAll(async () => {
+    socketFile.close();
+    await stopAgents();
+    await stack.stop();
+});
 
 const pcsOf = ({ id, client }) => client.readQuery({ collection: 'pcSessions', where: [['userId', '==', id]] });
 const list = (path, more = {}, person = ann) => person.call('listPcFolder', { deviceId, path, ...more });
@@ -140,6 +148,7 @@ describe('with the real agent', () => {
         'work/AppData/cookies',
         'work/disguised',
         'work/pipe',
+        'work/socket',
         'work/Plans',
         'private/salary.txt',
     ])('refuses to send %s', async (path) => {

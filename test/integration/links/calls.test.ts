@@ -205,12 +205,27 @@ describe('the rules', async () => {
     });
 });
 
-test('a link serves the version that was shared while it lives, and the sweep then expires it unvisited', async () => {
-    const link = await share(stack, ann, { name: 'offer.txt', days: 2 });
+/** A link to a version that eleven later ones have pushed out of the file's history. */
+async function linkToDroppedVersion(name: string) {
+    const link = await share(stack, ann, { name, days: 2 });
     for (let version = 0; version < 11; version += 1) {
-        await upload(ann, ann.myBoxId, 'offer.txt', Buffer.from(`version ${version}`), { onClash: 'replace' });
+        await upload(ann, ann.myBoxId, name, Buffer.from(`version ${version}`), { onClash: 'replace' });
     }
-    const blob = stack.db.blobs.doc((await link.stored()).storageRef);
+    return { link, blob: stack.db.blobs.doc((await link.stored()).storageRef) };
+}
+
+test('purging a file also removes the old version that only a link kept', async () => {
+    const { link, blob } = await linkToDroppedVersion('mistake.txt');
+    const items = [{ kind: 'file', id: link.fileId }];
+    await ann.call('trashEntries', { items });
+    await ann.call('purgeEntries', { items });
+    stack.clock.advance(2 * HOUR_MS);
+    await sweep(stack.parts);
+    expect((await blob.get()).exists).toBe(false);
+});
+
+test('a link serves the version that was shared while it lives, and the sweep then expires it unvisited', async () => {
+    const { link, blob } = await linkToDroppedVersion('offer.txt');
     stack.clock.advance(47 * HOUR_MS);
     await sweep(stack.parts);
     expect((await blob.get()).data().state).toBe('dead');

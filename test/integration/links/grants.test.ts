@@ -110,6 +110,12 @@ describe('a grant', async () => {
         expect((await link.receipts()).at(-1).outcome).toBe('delivered');
     });
 
+    test('still resumes once delivered, since a proxy may take all of a reply that was cut', async () => {
+        const grant = await link.grant();
+        await bodyOf(fetch(grant));
+        expect(await bodyOf(ranged(grant, 'bytes=100-'))).toEqual(link.bytes.subarray(100));
+    });
+
     test('lasts 24 hours', async () => {
         const grant = await link.grant();
         stack.clock.advance(23.9 * HOUR_MS);

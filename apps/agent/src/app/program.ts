@@ -1,11 +1,22 @@
 import { Command, InvalidArgumentError } from 'commander';
 
 import manifest from '../../package.json';
+import { printNote } from '../terminal/output';
+import { explain } from './errors';
 
 const REMOTE_PATH = 'a path that starts with "/My Box" or "/Shared/<name>"';
 
+export async function runCommand(args: string[]): Promise<void> {
+    try {
+        await createProgram().parseAsync(args, { from: 'user' });
+    } catch (error) {
+        printNote(`stowgate: ${explain(error)}`);
+        process.exitCode = 1;
+    }
+}
+
 /** Each command is loaded only when it runs, so that help and mistakes are answered at once. */
-export function createProgram(): Command {
+function createProgram(): Command {
     const program = new Command('stowgate')
         .description("Your company's files from the command line, backups of this PC, and remote access to it.")
         .version(manifest.version)

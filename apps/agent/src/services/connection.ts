@@ -1,8 +1,8 @@
 import { connect, type Client } from '@stowgate/client';
-import { Refusal, type User } from '@stowgate/shared';
+import { Refusal, sessionEndRefusal, type User } from '@stowgate/shared';
 
 import { readSettings, type SavedLogin } from './settings';
-import { tokenPersistence, whyTokensFailed } from './tokenFile';
+import { tokenPersistence } from './tokenFile';
 
 export async function connectAs(login: SavedLogin): Promise<Client> {
     const persistence = await tokenPersistence(login);
@@ -14,8 +14,15 @@ export async function connectSignedIn(): Promise<Client> {
     if (!login) throw new Refusal('signed_out', 'You are not signed in. Run "stowgate login"');
     const client = await connectAs(login);
     if (client.session.get().phase === 'signedIn') return client;
-    await client.close();
-    throw await whyTokensFailed(login);
+    throw await whySignedOut(client, login.sessionId).finally(() => client.close());
+}
+
+/** Firebase drops a user without saying why, and at start-up does so after a passing fault too. */
+export async function whySignedOut(client: Client, sessionId: string): Promise<Refusal> {
+    const { endedBy } = await client.call('whySessionEnded', { sessionId });
+    if (endedBy === 'signed_out') return new Refusal('signed_out', 'This PC was signed out. Run "stowgate login"');
+    if (endedBy) return sessionEndRefusal(endedBy);
+    return new Refusal('unreachable', 'Your session could not be renewed. Retry, or run "stowgate login"');
 }
 
 /** The call beside the read fails at once, and with the reason, where the read alone would wait for a network. */

@@ -26,7 +26,7 @@ const settingsSchema = z.object({
     /** Outlives a sign-out, so that an approved PC stays approved. */
     fingerprint: z.string(),
     lastTyped: z.object({ server: z.string(), company: z.string(), user: z.string() }),
-    login: savedLoginSchema.nullable(),
+    login: savedLoginSchema.extend({ sessionId: idSchema }).nullable(),
 });
 export type Settings = z.output<typeof settingsSchema>;
 

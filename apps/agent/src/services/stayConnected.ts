@@ -1,10 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { Client } from '@stowgate/client';
-import { isRefusal, Refusal, type RefusalCode } from '@stowgate/shared';
+import { isRefusal, type Refusal, type RefusalCode } from '@stowgate/shared';
 
 import { printNote } from '../terminal/output';
-import { connectSignedIn } from './connection';
+import { connectSignedIn, whySignedOut } from './connection';
 
 const RECONNECT_AFTER_MS = 12_000;
 const GOODBYE_WITHIN_MS = 3_000;
@@ -43,14 +43,16 @@ async function reconnectUntil(stopped: AbortSignal, work: LastingWork): Promise<
 async function onOneConnection(stopped: AbortSignal, work: LastingWork): Promise<void> {
     const client = await connectSignedIn();
     const over = new AbortController();
-    const sessionEnded = new Promise<never>((_resolve, reject) =>
+    const sessionEnded = new Promise<{ reason: Refusal | null }>((resolve) =>
         client.session.subscribe((session) => {
-            if (session.phase !== 'signedOut') return;
-            reject(session.reason ?? new Refusal('signed_out', 'This PC was signed out'));
+            if (session.phase === 'signedOut') resolve(session);
         }),
     );
     try {
-        await Promise.race([sessionEnded, work(client, AbortSignal.any([stopped, over.signal]))]);
+        const { sessionId } = await client.session.claims();
+        const ended = await Promise.race([sessionEnded, work(client, AbortSignal.any([stopped, over.signal]))]);
+        over.abort();
+        if (ended) throw ended.reason ?? (await whySignedOut(client, sessionId));
     } finally {
         over.abort();
         await client.close();

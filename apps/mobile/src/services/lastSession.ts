@@ -20,7 +20,7 @@ export function followLastSession({ session, call }: Client): void {
         const sessionId = await AsyncStorage.getItem(SESSION_KEY);
         if (!sessionId) return;
         const { endedBy } = await call('whySessionEnded', { sessionId });
-        if (!isSignedIn()) await session.end(sessionEndRefusal(endedBy));
+        if (!isSignedIn()) await session.end(sessionEndRefusal(endedBy ?? 'signed_out'));
     }
 
     // A failure costs only the message: the app wipes whenever it starts signed out.

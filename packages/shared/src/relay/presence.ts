@@ -10,6 +10,6 @@ export function isPcOnline(pc: PcSession, now: Date): boolean {
     return pc.online && now.getTime() - pc.lastSeenAt.getTime() < PC_SILENCE_MS;
 }
 
-export function offlineSince(pc: PcSession): string {
+export function offlineSince(pc: Pick<PcSession, 'lastSeenAt'>): string {
     return `PC is offline since ${formatDateTime(pc.lastSeenAt)}`;
 }

@@ -48,11 +48,11 @@ export const sessionCalls = {
     signedInDevices: defineCall('member', nothing, z.object({ deviceIds: z.array(idSchema), thisDeviceId: idSchema })),
     signOutDevice: defineCall('member', z.object({ deviceId: idSchema }), z.void()),
     signOutEverywhere: defineCall('member', nothing, z.void()),
-    /** For an app that was closed when its session ended, and has no token left to ask with. */
+    /** For a client that has no token left to ask with. Null means that the session has not ended. */
     whySessionEnded: defineCall(
         'public',
         z.object({ sessionId: idSchema }),
-        z.object({ endedBy: z.enum(['locked', 'deactivated', 'signed_out']) }),
+        z.object({ endedBy: z.enum(['locked', 'deactivated', 'signed_out']).nullable() }),
     ),
     renewLease: defineCall('member', nothing, z.object({ enforced: z.boolean() })),
 };

@@ -58,7 +58,8 @@ export async function login(options: LoginOptions): Promise<void> {
     const saved = { id: randomUUID(), serverUrl: lastTyped.server, config };
     const client = await connectAs(saved);
     await client.session.begin(token);
-    await saveSettings({ ...settings, login: saved });
+    const { sessionId } = await client.session.claims();
+    await saveSettings({ ...settings, login: { ...saved, sessionId } });
     if (settings.login) {
         await client.close();
         await endLogin(settings.login);

@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 import { Refusal } from '@stowgate/shared';
 
 import { connectSignedIn } from '../../../services/connection';
@@ -13,7 +15,8 @@ export async function put(paths: string[], options: { replace?: boolean }): Prom
             'Name what to upload, and then the remote folder: stowgate put report.pdf "/My Box"',
         );
     }
-    const entries = await Promise.all([...new Set(paths.slice(0, -1))].map(namedEntry));
+    const distinct = new Map(paths.slice(0, -1).map((typed) => [path.resolve(typed), typed]));
+    const entries = await Promise.all([...distinct.values()].map(namedEntry));
     const mode = options.replace ? 'replace' : 'keepBoth';
     report('Sent', await sendTree(await connectSignedIn(), entries, remoteFolder, { mode }));
 }

@@ -57,7 +57,9 @@ export function fetchTree(
             return subfolders;
         }
 
-        await mkdir(localFolder, { recursive: true });
+        await mkdir(localFolder, { recursive: true }).catch((error: unknown) => {
+            throw hasErrorCode(error, 'EEXIST') ? new Refusal('invalid', `${localFolder} is not a folder`) : error;
+        });
         await job.walk(await fetchItems([top], localFolder), async ({ label, id }) => {
             const [items] = await Promise.all([readFolder(id), makeRealFolder(label)]);
             return fetchItems(items, label);

@@ -1,4 +1,4 @@
-import type { PcEntry, PcPage } from '@stowgate/shared';
+import { offlineSince, Refusal, type PcEntry, type PcPage } from '@stowgate/shared';
 import { useMemo, useState } from 'react';
 
 import { useAnswer } from '../../../app/state/useAnswer';
@@ -36,7 +36,7 @@ export function usePcListing(folder: { deviceId: string; path: string; filter: s
     return {
         rows: pages.length > 0 ? rows : null,
         total: pages.at(-1)?.total,
-        error: error === retried ? null : error,
+        error: error === retried ? null : withLastSeen(error),
         loadMore: answer?.next ? () => setPassed({ key, pages }) : undefined,
         retryPage,
         retry() {
@@ -44,4 +44,10 @@ export function usePcListing(folder: { deviceId: string; path: string; filter: s
             retryPage();
         },
     };
+}
+
+function withLastSeen(error: Refusal | null): Refusal | null {
+    const lastSeenMs = error?.details.facts?.lastSeenMs;
+    if (typeof lastSeenMs !== 'number') return error;
+    return new Refusal('pc_offline', offlineSince({ lastSeenAt: new Date(lastSeenMs) }));
 }

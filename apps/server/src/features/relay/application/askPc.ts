@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 
 import {
     isPcOnline,
-    offlineSince,
     PC_ANSWER_WITHIN_MS,
     Refusal,
     type PcAnswer,
@@ -27,7 +26,7 @@ export async function askPc<Question extends PcQuestion>(
 ): Promise<{ id: string; answer: AnswerTo<Question> }> {
     const pc = await openPc(parts, caller, deviceId);
     const createdAt = parts.clock.now();
-    if (!isPcOnline(pc, createdAt)) throw new Refusal('pc_offline', offlineSince(pc));
+    if (!isPcOnline(pc, createdAt)) throw pcOffline(pc);
 
     const id = randomUUID();
     const ref = parts.db.relayRequests.doc(id);
@@ -37,11 +36,16 @@ export async function askPc<Question extends PcQuestion>(
 
     if (!answer) {
         await markSilent(parts, pc);
-        throw new Refusal('pc_offline', offlineSince(pc));
+        throw pcOffline(pc);
     }
     if (answer.kind === 'refusal') throw new Refusal(answer.code, answer.message);
     // `answerPcRequest` takes no answer of another kind.
     return { id, answer: answer as AnswerTo<Question> };
+}
+
+/** The time goes as a fact, since only the caller knows which time zone to word it in. */
+function pcOffline({ lastSeenAt }: PcSession): Refusal {
+    return new Refusal('pc_offline', undefined, { facts: { lastSeenMs: lastSeenAt.getTime() } });
 }
 
 function collectAnswer(ref: Ref<RelayRequest>): Promise<PcAnswer | null> {
@@ -53,7 +57,11 @@ function collectAnswer(ref: Ref<RelayRequest>): Promise<PcAnswer | null> {
             const answer = snapshot.data()?.answer;
             if (answer) resolve(answer);
         }, reject);
-    }).finally(() => ref.delete().finally(stopListening));
+    }).finally(async () => {
+        // The answer stands even so, and the sweep removes a request that is left behind.
+        await ref.delete().catch(() => undefined);
+        stopListening();
+    });
 }
 
 /** Spares the next caller the same wait. An agent that is still there sees this and reports back at once. */
