@@ -93,10 +93,10 @@ test('an open folder follows rights, group toggles and deletions as they happen'
     await expect(page.getByRole('alert')).toHaveText('You no longer have access to this folder');
     await expect(entry(page, 'offer.txt')).toHaveCount(0);
     await grant([ann, 'view']);
-    await openEntry(page, 'offer.txt');
-    await expect(page).toHaveURL(/\/files\//);
+    await expect(entry(page, 'offer.txt')).toBeVisible();
     await page.reload();
+    await openEntry(page, 'offer.txt');
     await expect(page.getByText('Deals / 2027 / March')).toBeVisible();
-    await grant();
+    await company.addSharedFolder('Closed deals', [], rootId);
     await expect(page.getByRole('alert')).toHaveText(/no longer have access to this file|This file is not available/);
 });

@@ -9,10 +9,12 @@ import {
 import {
     collection,
     doc,
+    documentId,
     limit,
     onSnapshot,
     orderBy,
     query,
+    startAfter,
     where,
     type DocumentSnapshot,
     type Firestore,
@@ -26,6 +28,7 @@ import { unreadableAnswer } from './calls';
 import type { Connectivity } from './connectivity';
 import type { Lease } from './lease';
 import type { Unsubscribe } from './observable';
+import { watchInSpans } from './spans';
 
 type FieldOf<Name extends CollectionName> = keyof DocumentOf<Name> & string;
 
@@ -57,6 +60,8 @@ export interface LiveData {
 }
 
 const WITH_METADATA = { includeMetadataChanges: true };
+/** A browser's listener stalls at about 10,000 rows, so a longer list takes several. */
+const ROWS_PER_LISTENER = 5_000;
 
 export function createLiveData(firestore: Firestore, lease: Lease, connectivity: Connectivity): LiveData {
     /** A permission error may only mean that the lease ran out, so it is believed after one renewal. */
@@ -103,7 +108,11 @@ export function createLiveData(firestore: Firestore, lease: Lease, connectivity:
         };
     }
 
-    const watchQuery: LiveData['watchQuery'] = (spec, watcher) =>
+    const watchSpan = <Name extends CollectionName>(
+        spec: QuerySpec<Name>,
+        after: DocumentOf<Name> | undefined,
+        watcher: Watcher<DocumentOf<Name>[]>,
+    ): Unsubscribe =>
         listen(watcher, (next, fail) => {
             // Only changed rows are parsed again, and the others keep their identity for the screen's sake.
             const rows: DocumentOf<typeof spec.collection>[] = [];
@@ -118,8 +127,32 @@ export function createLiveData(firestore: Firestore, lease: Lease, connectivity:
                 if (changes.length === 0) void connectivity.check();
                 return undefined;
             }
-            return onSnapshot(toQuery(firestore, spec), WITH_METADATA, (snapshot) => next(() => read(snapshot)), fail);
+            return onSnapshot(
+                toQuery(firestore, spec, after),
+                WITH_METADATA,
+                (snapshot) => next(() => read(snapshot)),
+                fail,
+            );
         });
+
+    function watchQuery<Name extends CollectionName>(
+        spec: QuerySpec<Name>,
+        watcher: Watcher<DocumentOf<Name>[]>,
+    ): Unsubscribe {
+        function error(refusal: Refusal): void {
+            stop();
+            watcher.error(refusal);
+        }
+        const stop = watchInSpans<DocumentOf<Name>>(
+            {
+                spanRows: ROWS_PER_LISTENER,
+                limit: spec.limit ?? Infinity,
+                watchSpan: (count, after, next) => watchSpan({ ...spec, limit: count }, after, { next, error }),
+            },
+            (rows) => watcher.next(rows),
+        );
+        return stop;
+    }
 
     const watchDocument: LiveData['watchDocument'] = (name, id, watcher) =>
         listen(watcher, (next, fail) => {
@@ -141,11 +174,18 @@ export function createLiveData(firestore: Firestore, lease: Lease, connectivity:
     };
 }
 
-function toQuery<Name extends CollectionName>(firestore: Firestore, spec: QuerySpec<Name>): Query {
+function toQuery<Name extends CollectionName>(
+    firestore: Firestore,
+    spec: QuerySpec<Name>,
+    after: DocumentOf<Name> | undefined,
+): Query {
+    const [field, direction] = spec.orderBy ?? [];
+    const cursor = after && [...(field ? [after[field]] : []), after.id];
     return query(
         collection(firestore, spec.collection),
         ...spec.where.map((condition) => where(...condition)),
         ...(spec.orderBy ? [orderBy(...spec.orderBy)] : []),
+        ...(cursor ? [orderBy(documentId(), direction), startAfter(...cursor)] : []),
         ...(spec.limit ? [limit(spec.limit)] : []),
     );
 }

@@ -1,5 +1,7 @@
-import { useMemo } from 'react';
+import { isRefusal } from '@stowgate/shared';
+import { useEffect, useMemo } from 'react';
 
+import { useAccount } from '../../../app/state/account';
 import { usePagedQuery, type PagedRows } from '../../../app/state/liveData';
 import { useClient } from '../../../app/state/services';
 import { entryOfFile, entryOfFolder, type Entry } from '../domain/entries';
@@ -15,6 +17,15 @@ export function useEntries(queries: EntryQueries | null): Listing {
     const client = useClient();
     const folders = usePagedQuery(queries?.folders ?? null);
     const files = usePagedQuery(queries?.files ?? null);
+    const error = folders.error ?? files.error;
+
+    // The refusal of a list can come before the news of the grant that was taken away.
+    const { refreshRights } = useAccount();
+    const isDenied = isRefusal(error, 'forbidden');
+    useEffect(() => {
+        if (isDenied) refreshRights();
+    }, [isDenied, refreshRights]);
+
     const hasMoreFolders = folders.loadMore !== undefined;
     const rows = useMemo(
         () =>
@@ -25,7 +36,7 @@ export function useEntries(queries: EntryQueries | null): Listing {
     const loadMore = folders.loadMore ?? files.loadMore;
     return {
         rows,
-        error: folders.error ?? files.error,
+        error,
         loadMore,
         readAll: async () =>
             queries && loadMore && client.connectivity.get() ? readEntries(client, queries) : (rows ?? []),
