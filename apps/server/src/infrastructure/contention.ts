@@ -6,8 +6,13 @@ import pRetry from 'p-retry';
 const LOST_RACE_CODES: unknown[] = [GrpcStatus.FAILED_PRECONDITION, GrpcStatus.ALREADY_EXISTS, GrpcStatus.ABORTED];
 const GIVE_UP_AFTER_MS = 20_000;
 
+/** An index that is missing or still being built has the code of a lost race. */
+export function lacksIndex(error: unknown): boolean {
+    return error instanceof Error && /query requires .*index/.test(error.message);
+}
+
 function lostRace(error: unknown): boolean {
-    return error instanceof Error && 'code' in error && LOST_RACE_CODES.includes(error.code);
+    return error instanceof Error && 'code' in error && LOST_RACE_CODES.includes(error.code) && !lacksIndex(error);
 }
 
 /**
@@ -26,7 +31,6 @@ export async function retryLostRaces<Result>(attempt: () => Promise<Result>): Pr
         });
     } catch (error) {
         if (!lostRace(error)) throw error;
-        // An index that is missing or still being built has the code of a lost race, and shows only here.
         logger.warn('Gave up on a commit', { cause: String(error) });
         throw new Refusal('busy');
     }

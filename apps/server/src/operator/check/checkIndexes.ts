@@ -1,6 +1,7 @@
-import { GrpcStatus, type Query } from 'firebase-admin/firestore';
+import type { Query } from 'firebase-admin/firestore';
 
 import declared from '../../../firestore.indexes.json' with { type: 'json' };
+import { lacksIndex } from '../../infrastructure/contention';
 import type { ServerParts } from '../../parts';
 
 interface Index {
@@ -16,9 +17,7 @@ export async function checkIndexes({ db }: ServerParts): Promise<string> {
             try {
                 await queryNeeding(db.firestore.collection(collectionGroup), fields).select().limit(1).get();
             } catch (error) {
-                const lacksIndex =
-                    error instanceof Error && 'code' in error && error.code === GrpcStatus.FAILED_PRECONDITION;
-                if (!lacksIndex) throw error;
+                if (!lacksIndex(error)) throw error;
                 missing.push(`${collectionGroup} (${fields.map(({ fieldPath }) => fieldPath).join(', ')})`);
             }
         }),
