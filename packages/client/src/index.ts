@@ -5,4 +5,3 @@ export * from './liveData';
 export * from './observable';
 export * from './presence';
 export * from './transfers';
-export type { SessionState, SessionControl } from './session';
