@@ -109,6 +109,8 @@ test('npm run dev: files, a link and the session all outlive Ctrl-C and a restar
     }
     await openEntry(page, 'report.pdf');
     await expect(page.getByText('Page 1 of 3')).toBeVisible();
+    // An open page would complain when Metro stops.
+    await page.close();
 
     const stranger = await newPage();
     await stranger.goto(link);
