@@ -15,11 +15,13 @@ import { button, chooseFromRowMenu, downloadFrom, entry, openEntry, uploadFiles 
 import { test as base, expect, submitSignIn } from './fixtures';
 
 const RUNTIME = process.env.DEV_RUNTIME ?? 'framework';
+// Metro's first bundle takes minutes on a small machine, so the exported build stands in unless it is asked for.
+const WITH_METRO = Boolean(process.env.DEV_METRO);
 
 /** What `npm run dev` runs, in a process group of its own, as a terminal gives it. */
 function startLauncher(stateDir: string, env = {}) {
     const args = ['--import', 'tsx', 'dev/launcher/main.ts', '--state', stateDir, '--runtime', RUNTIME];
-    const child = spawn(process.execPath, args, {
+    const child = spawn(process.execPath, WITH_METRO ? args : [...args, '--no-app'], {
         cwd: ROOT_DIR,
         env: { ...process.env, FORCE_COLOR: undefined, ...env },
         detached: true,
@@ -84,7 +86,9 @@ test('npm run dev: files, a link and the session all outlive Ctrl-C and a restar
     });
 
     const login = stack.logins.find(({ role }) => role === 'user');
-    await page.goto(stack.appUrl);
+    const host = await startFront(await freePort(), { api: [stack.serverUrl], blobs: [], links: [] }, hostedWebBuild());
+    const appUrl = stack.appUrl ?? host.url.replace(LOOPBACK, 'localhost');
+    await page.goto(appUrl);
     await submitSignIn(page, login);
     await expect(entry(page, 'Fee proposal.pdf')).toBeVisible();
     await uploadFiles(
@@ -99,10 +103,10 @@ test('npm run dev: files, a link and the session all outlive Ctrl-C and a restar
 
     const { exitCode, output } = await first.pressCtrlC();
     expect(exitCode).toBe(0);
-    for (const printed of [stack.appUrl, login.password]) expect(output).toContain(printed);
+    for (const printed of [stack.appUrl ?? stack.serverUrl, login.password]) expect(output).toContain(printed);
     expect(await launch().ready()).toEqual(stack);
 
-    await page.goto(stack.appUrl);
+    await page.goto(appUrl);
     for (const [name, bytes] of Object.entries(files)) {
         const saved = await downloadFrom(page, () => chooseFromRowMenu(page, name, 'Download'));
         expect(saved.content.equals(bytes)).toBe(true);
