@@ -1,7 +1,15 @@
 import { defineConfig } from 'vitest/config';
 
 const project = (name: string, include: string[]) => ({
-    test: { name, include, setupFiles: 'test/support/quiet.ts', testTimeout: 120_000, hookTimeout: 120_000 },
+    // Loading the server and the Firebase SDKs takes seconds, and each integration file has a stack of its own anyway.
+    test: {
+        name,
+        include,
+        isolate: name !== 'integration',
+        setupFiles: 'test/support/quiet.ts',
+        testTimeout: 120_000,
+        hookTimeout: 120_000,
+    },
 });
 
 export default defineConfig({

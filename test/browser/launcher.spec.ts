@@ -7,10 +7,13 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { text } from 'node:stream/consumers';
 
+import { freePort, LOOPBACK } from '@stowgate/dev/stack/emulators';
+import { startFront } from '@stowgate/dev/stack/front';
 import { ROOT_DIR } from '@stowgate/dev/stack/paths';
 import { CHUNK_BYTES, MINUTE_MS } from '@stowgate/shared';
 
 import { samplePdf } from '../support/samples';
+import { hostedWebBuild } from '../support/webBuild';
 import { button, chooseFromRowMenu, downloadFrom, entry, openEntry, uploadFiles } from './fileSteps';
 import { test as base, expect, submitSignIn } from './fixtures';
 
@@ -115,6 +118,7 @@ test('npm run dev: files, a link and the session all outlive Ctrl-C and a restar
     await expect(page.getByText('Page 1 of 3')).toBeVisible();
     // An open page would complain when Metro stops.
     await page.close();
+    await host.stop();
 
     const stranger = await newPage();
     await stranger.goto(link);

@@ -8,6 +8,8 @@ import { freePort, LOOPBACK, startEmulators } from '@stowgate/dev/stack/emulator
 export async function ownEmulators() {
     const stateDir = await mkdtemp(path.join(os.tmpdir(), 'stowgate-emulators-'));
     const [authPort, firestorePort] = [await freePort(), await freePort()];
+    // A test run is too short to earn back Java's optimising compiler.
+    process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
     const emulators = await startEmulators({ stateDir, authPort, firestorePort });
     process.env.FIREBASE_AUTH_EMULATOR_HOST = `${LOOPBACK}:${authPort}`;
     process.env.FIRESTORE_EMULATOR_HOST = `${LOOPBACK}:${firestorePort}`;
