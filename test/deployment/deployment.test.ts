@@ -102,7 +102,8 @@ test('the logs hold no password, key or token', async () => {
 
 test('a backup made as the manual says restores into an empty stack, and verify passes', async () => {
     const backup = path.join(scratch, 'backup');
-    const copyBytes = () => rclone('copy', live.remote, path.join(backup, 'blobs'));
+    const copyBytes = () =>
+        rclone('copy', live.remote, path.join(backup, 'blobs'), '--backup-dir', path.join(backup, 'replaced'));
     await mkdir(backup);
     await copyBytes();
     await live.exportFirestore(path.join(backup, 'firestore'));

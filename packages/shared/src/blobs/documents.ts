@@ -15,7 +15,7 @@ const blobSchema = z.object({
     sizeBytes: byteCountSchema,
     key: sealedSchema,
     checksum: digestSchema.nullable(),
-    /** When it was last worked on, to within a day. */
+    /** When it was last worked on, to within minutes. */
     touchedAt: momentSchema,
     /** A link may serve it until then, so it outlasts its file's version history. */
     keepUntil: momentSchema.nullable(),
