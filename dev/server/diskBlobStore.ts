@@ -1,12 +1,19 @@
 import { randomUUID } from 'node:crypto';
-import { link, mkdir, open, readdir, rm, unlink, type FileHandle } from 'node:fs/promises';
+import fs from 'node:fs';
+import { link, mkdir, readdir, rm, unlink } from 'node:fs/promises';
 import path from 'node:path';
+import { promisify } from 'node:util';
 
 import { createShelvedBlobStore, storeFull } from '@stowgate/server/infrastructure/blobStores/shelvedBlobStore';
 import type { BlobStore } from '@stowgate/shared';
 
+// Plain descriptors, because a `FileHandle` costs more to make and close than a small file does to write.
+const [open, close, fsync] = [promisify(fs.open), promisify(fs.close), promisify(fs.fsync)];
+const [read, write] = [promisify(fs.read), promisify(fs.write)];
+
 /** Each chunk is the file `<dir>/<blob id>/<index>`. */
 export function createDiskBlobStore(dir: string): BlobStore {
+    const syncRoot = sharedRuns(() => syncFolder(dir));
     return createShelvedBlobStore({
         async create(blobId, index, bytes) {
             const folder = path.join(dir, blobId);
@@ -17,7 +24,7 @@ export function createDiskBlobStore(dir: string): BlobStore {
                 // A link is the atomic rename that cannot replace what is already there.
                 const linking = link(draft, path.join(folder, `${index}`));
                 const isNew = await linking.then(() => true, on('EEXIST', false));
-                await Promise.all([syncFolder(folder), syncFolder(dir)]);
+                await Promise.all([syncFolder(folder), syncRoot()]);
                 return isNew;
             } catch (error) {
                 throw hasCode(error, 'ENOSPC') || hasCode(error, 'EDQUOT') ? storeFull() : error;
@@ -29,7 +36,7 @@ export function createDiskBlobStore(dir: string): BlobStore {
         list: (blobId) => readdir(path.join(dir, blobId)).catch(on('ENOENT', [])),
 
         read: (blobId, index, offset, into) =>
-            withFile(path.join(dir, blobId, `${index}`), 'r', (file) => file.read(into, 0, into.length, offset)).then(
+            withFile(path.join(dir, blobId, `${index}`), 'r', (file) => read(file, into, 0, into.length, offset)).then(
                 ({ bytesRead }) => bytesRead,
                 on('ENOENT', 0),
             ),
@@ -38,24 +45,31 @@ export function createDiskBlobStore(dir: string): BlobStore {
     });
 }
 
-async function writeDurably(file: FileHandle, bytes: Uint8Array): Promise<void> {
+async function writeDurably(file: number, bytes: Uint8Array): Promise<void> {
     // `writeFile` would come back to the main thread after every 512 KiB.
-    for (let written = 0; written < bytes.length;) written += (await file.write(bytes, written)).bytesWritten;
-    await file.sync();
+    for (let written = 0; written < bytes.length;) written += (await write(file, bytes, written)).bytesWritten;
+    await fsync(file);
 }
 
 async function syncFolder(folder: string): Promise<void> {
     // Windows cannot sync a folder.
-    if (process.platform !== 'win32') await withFile(folder, 'r', (handle) => handle.sync());
+    if (process.platform !== 'win32') await withFile(folder, 'r', fsync);
 }
 
-async function withFile<Result>(
-    name: string,
-    flags: string,
-    work: (file: FileHandle) => Promise<Result>,
-): Promise<Result> {
+/** Each caller waits for a run that begins after it asked. Those who ask during one run share the next. */
+function sharedRuns(work: () => Promise<void>): () => Promise<void> {
+    let current = Promise.resolve();
+    let next: Promise<void> | undefined;
+    function begin(): Promise<void> {
+        next = undefined;
+        return (current = work());
+    }
+    return () => (next ??= current.then(begin, begin));
+}
+
+async function withFile<Result>(name: string, flags: string, work: (file: number) => Promise<Result>): Promise<Result> {
     const file = await open(name, flags);
-    return work(file).finally(() => file.close());
+    return work(file).finally(() => close(file));
 }
 
 function hasCode(error: unknown, code: string): boolean {

@@ -1,10 +1,9 @@
 import { mkdir, readdir } from 'node:fs/promises';
 
 import { paginateListObjectsV2 } from '@aws-sdk/client-s3';
+import { ensureBucket } from '@stowgate/dev/server/s3Settings';
 import { createS3BlobStore, createS3Client } from '@stowgate/server/infrastructure/blobStores/s3BlobStore';
 import type { ServerParts } from '@stowgate/server/parts';
-
-import { ensureBucket } from '../support/bucket';
 
 const s3 = process.env.STOWGATE_S3_ENDPOINT ? (await import('../support/s3')).S3_SETTINGS : undefined;
 
@@ -21,7 +20,7 @@ export async function blobsInStore(blobDir: string) {
         return readdir(blobDir);
     }
     const client = createS3Client(s3);
-    await ensureBucket(client, s3.bucket);
+    await ensureBucket(s3);
     const ids = new Set<string>();
     for await (const { Contents = [] } of paginateListObjectsV2({ client }, { Bucket: s3.bucket })) {
         for (const { Key } of Contents) ids.add(Key.split('/')[0]);

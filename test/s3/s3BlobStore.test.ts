@@ -4,13 +4,13 @@ import http from 'node:http';
 import type { AddressInfo } from 'node:net';
 
 import { PutObjectCommand } from '@aws-sdk/client-s3';
+import { ensureBucket } from '@stowgate/dev/server/s3Settings';
 import { createS3BlobStore, createS3Client } from '@stowgate/server/infrastructure/blobStores/s3BlobStore';
 import { bundleAssets } from '@stowgate/server/scripts/bundle';
 import { inGroupsOf } from '@stowgate/shared';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 
 import { describeBlobStore, encrypting } from '../support/blobStoreContract';
-import { ensureBucket } from '../support/bucket';
 import { SERVER_ASSETS_DIR } from '../support/paths';
 import { S3_SETTINGS as settings } from '../support/s3';
 
@@ -24,7 +24,7 @@ const store = { ...bare, begin: (id: string, sizeBytes: number) => begun.add(id)
 
 beforeAll(async () => {
     await bundleAssets(SERVER_ASSETS_DIR);
-    await ensureBucket(client, Bucket);
+    await ensureBucket(settings);
 });
 afterAll(() => Promise.all([...begun].map((id) => bare.remove(id))));
 

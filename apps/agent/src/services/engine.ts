@@ -2,12 +2,20 @@ import { createHash, randomUUID } from 'node:crypto';
 import type { FileHandle } from 'node:fs/promises';
 
 import { createTransferEngine, type Client, type TransferEngine, type TransferPlatform } from '@stowgate/client';
-import { Refusal } from '@stowgate/shared';
+import { createChunkBuffers, Refusal } from '@stowgate/shared';
 
 import { systemReason } from '../app/errors';
 import { chunkFetch } from './chunkFetch';
 
-export const PC_PLATFORM: TransferPlatform = { chunksInFlight: 4, randomId: randomUUID, sha256, fetch: chunkFetch };
+const buffers = createChunkBuffers();
+
+export const PC_PLATFORM: TransferPlatform = {
+    chunksInFlight: 4,
+    randomId: randomUUID,
+    sha256,
+    fetch: chunkFetch,
+    buffers,
+};
 
 export function engineFor(client: Client): TransferEngine {
     return createTransferEngine(client, PC_PLATFORM);
@@ -20,7 +28,7 @@ export function sha256(bytes: Uint8Array): Promise<Uint8Array> {
 
 /** Gives fewer bytes only where the file ends sooner. */
 export async function readRange(file: FileHandle, offset: number, length: number): Promise<Uint8Array> {
-    const bytes = Buffer.allocUnsafeSlow(length);
+    const bytes = buffers.take(length);
     let filled = 0;
     while (filled < length) {
         const { bytesRead } = await file.read(bytes, filled, length - filled, offset + filled);

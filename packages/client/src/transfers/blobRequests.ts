@@ -67,7 +67,9 @@ export function createBlobRequests(client: Client, platform: TransferPlatform): 
                 const init = { method, headers, body, cache: 'no-store', signal: own.signal } as const;
                 const response = await send(`${client.config.blobsUrl}${path}`, init);
                 watch.heard();
-                const received = await bodyOf(response, expectedBytes, (length) => {
+                const roomBytes = expectedBytes + REPLY_TEXT_BYTES;
+                const room = platform.buffers?.take(roomBytes) ?? new Uint8Array(roomBytes);
+                const received = await bodyOf(response, room, (length) => {
                     watch.heard();
                     request.onReceived?.(length);
                 });
@@ -116,14 +118,9 @@ export function createBlobRequests(client: Client, platform: TransferPlatform): 
 }
 
 /** Reads straight into one buffer. What does not fit there is no reply of ours, and is left unread. */
-async function bodyOf(
-    response: Response,
-    expectedBytes: number,
-    onGrowth: (length: number) => void,
-): Promise<Uint8Array> {
+async function bodyOf(response: Response, body: Uint8Array, onGrowth: (length: number) => void): Promise<Uint8Array> {
     if (!response.body) return new Uint8Array(await response.arrayBuffer());
     const reader = response.body.getReader();
-    const body = new Uint8Array(expectedBytes + REPLY_TEXT_BYTES);
     let length = 0;
     for (let piece = await reader.read(); !piece.done; piece = await reader.read()) {
         if (length + piece.value.length > body.length) {

@@ -52,9 +52,10 @@ export function createLine(client: Client, platform: TransferPlatform): Line {
 export function batchedCall<Item, Result extends object>(
     line: Line,
     call: (items: Item[]) => Promise<{ results: (Result | RefusedItem)[] }>,
+    callsAtOnce = CALLS_AT_ONCE,
 ): Batched<Item, Result> {
     return createBatcher({
-        slots: createSlots(CALLS_AT_ONCE),
+        slots: createSlots(callsAtOnce),
         run(items, signal) {
             const reply = line.retry(() => call(items), signal);
             return items.map(async (_item, position) => acceptedResult((await reply).results[position]));

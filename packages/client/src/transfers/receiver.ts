@@ -64,7 +64,10 @@ export function createReceiver(line: Line): Receiver {
             firstIndex: sink.nextIndex(),
             sha256: platform.sha256,
             fetchChunk: (index, signal) => fetchChunk(remote, index, signal, sink),
-            deliver: sink.deliver,
+            async deliver(chunk, index) {
+                await sink.deliver(chunk, index);
+                platform.buffers?.giveBack(chunk.bytes);
+            },
         });
     }
 

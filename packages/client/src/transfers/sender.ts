@@ -77,6 +77,7 @@ export function createSender(line: Line): Sender {
             if (storedDigest) return content.confirmStored(index, storedDigest);
             const chunk = await outgoing(sending, index, signal);
             await line.retry(() => line.inFlight(() => store.send(chunk, signal), signal), signal);
+            line.platform.buffers?.giveBack(chunk.bytes);
             count(index, chunk.head.digest);
             run.report(bytesDone, sizeBytes);
         });

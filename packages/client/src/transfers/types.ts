@@ -1,4 +1,4 @@
-import type { ClashChoice, Uploaded } from '@stowgate/shared';
+import type { ChunkBuffers, ClashChoice, Uploaded } from '@stowgate/shared';
 
 /** A local file to send. */
 export interface UploadSource {
@@ -73,6 +73,8 @@ export interface TransferPlatform {
     randomId(): string;
     /** Carries a chunk request, where the global `fetch` will not do. */
     fetch?: typeof fetch;
+    /** Gets each chunk back once it is sent or written. With it, no source or sink may hold on to a chunk. */
+    buffers?: ChunkBuffers;
     /** The longest wait before each further try after a passing fault. About 15 s in all, unless given. */
     retryDelaysMs?: number[];
 }

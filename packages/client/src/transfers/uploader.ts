@@ -5,14 +5,18 @@ import type { Content, Sender } from './sender';
 import type { UploadTarget } from './types';
 
 const MAX_STARTS = 3;
+/** Of two calls that reserve one user's space, one would lose the race, and do all its work again. */
+const RESERVATIONS_AT_ONCE = 1;
 
 /** `open` gives the content as it is now, and is asked again for each new start. */
 export type Uploader = (target: UploadTarget, open: () => Promise<Content>, run: Run) => Promise<Uploaded>;
 
 export function createUploader(line: Line, send: Sender): Uploader {
     const { client, platform } = line;
-    const request = batchedCall(line, (items: CallRequest<'requestUpload'>['items']) =>
-        client.call('requestUpload', { items }),
+    const request = batchedCall(
+        line,
+        (items: CallRequest<'requestUpload'>['items']) => client.call('requestUpload', { items }),
+        RESERVATIONS_AT_ONCE,
     );
     const complete = batchedCall(line, (items: CallRequest<'completeUpload'>['items']) =>
         client.call('completeUpload', { items }),

@@ -64,6 +64,7 @@ export function createEncryptingBlobStore(inner: BlobStore, sealer: Sealer, blob
             if (digest !== undefined && digest !== sealed.digest) throw new Refusal('bad_chunk');
             try {
                 await inner.putChunk(uploadId, index, sealed.bytes);
+                sealer.recycle(sealed);
             } catch (error) {
                 // Under fresh nonces the same chunk looks like another one to the store below.
                 const isRepeat =

@@ -6,6 +6,7 @@ import {
     chunkIndexes,
     chunkRange,
     rangeLength,
+    releaseBytes,
     type ByteRange,
     type ChunkSpan,
 } from '@stowgate/shared/blobs';
@@ -30,13 +31,18 @@ export interface BlobSecret {
     key: Uint8Array;
 }
 
-export interface SealTask {
+export interface ChunkTask {
     blob: BlobSecret;
     index: number;
     bytes: Uint8Array;
 }
 
-export interface OpenTask extends SealTask {
+export interface SealTask extends ChunkTask {
+    /** Where to write. It has the chunk's sealed size. */
+    into?: ArrayBufferLike;
+}
+
+export interface OpenTask extends ChunkTask {
     /** The position in its chunk of the frame with which `bytes` begins. */
     firstFrame: number;
 }
@@ -68,9 +74,9 @@ export function framesHolding(sizeBytes: number, span: ChunkSpan): ByteRange & {
     };
 }
 
-export function sealChunk({ blob, index, bytes }: SealTask): SealedChunk {
+export function sealChunk({ blob, index, bytes, into }: SealTask): SealedChunk {
     const digest = createHash('sha256').update(bytes).digest();
-    const sealed = Buffer.allocUnsafeSlow(sealedSize(bytes.length));
+    const sealed = into ? Buffer.from(into) : Buffer.allocUnsafeSlow(sealedSize(bytes.length));
     let offset = sealed.writeUInt8(FORMAT_VERSION);
 
     function append(frame: number, plain: Uint8Array): void {
@@ -78,6 +84,7 @@ export function sealChunk({ blob, index, bytes }: SealTask): SealedChunk {
         const cipher = createCipheriv(CIPHER, blob.key, nonce).setAAD(binding(blob, index, frame));
         for (const piece of [nonce, cipher.update(plain), cipher.final(), cipher.getAuthTag()]) {
             offset += piece.copy(sealed, offset);
+            releaseBytes(piece);
         }
     }
 
@@ -89,7 +96,7 @@ export function sealChunk({ blob, index, bytes }: SealTask): SealedChunk {
 }
 
 /** The digest in a chunk's header, or null if the header is not what was sealed there. */
-export function openHeader({ blob, index, bytes }: SealTask): string | null {
+export function openHeader({ blob, index, bytes }: ChunkTask): string | null {
     if (bytes[0] !== FORMAT_VERSION) return null;
     return openFrame(blob, index, DIGEST_FRAME, bytes.subarray(1, HEADER_BYTES))?.toString('hex') ?? null;
 }
@@ -102,6 +109,7 @@ export function openFrames({ blob, index, firstFrame, bytes }: OpenTask): Uint8A
         const plain = openFrame(blob, index, firstFrame + nth, sealed);
         if (!plain) return null;
         length += plain.copy(bytes, length);
+        releaseBytes(plain);
     }
     return bytes.subarray(0, length);
 }

@@ -1,9 +1,18 @@
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
+import { createChunkBuffers } from '@stowgate/shared';
 import { Piscina } from 'piscina';
 
-import { FRAME_BYTES, openFrames, sealChunk, type OpenTask, type SealedChunk, type SealTask } from './sealedChunk';
+import {
+    FRAME_BYTES,
+    openFrames,
+    sealChunk,
+    sealedSize,
+    type OpenTask,
+    type SealedChunk,
+    type SealTask,
+} from './sealedChunk';
 
 /** Two threads seal faster than one instance's network delivers, and each more holds its own garbage. */
 const MAX_THREADS = 2;
@@ -15,16 +24,21 @@ const WORTH_A_THREAD_BYTES = FRAME_BYTES;
 export interface Sealer {
     seal(task: SealTask): Promise<SealedChunk>;
     open(task: OpenTask): Promise<Uint8Array | null>;
+    /** Takes a sealed chunk back once it is stored, to seal another into. */
+    recycle(sealed: SealedChunk): void;
 }
 
 const pools = new Map<string, Piscina>();
+/** These never hold plaintext, since a request that the store's client gave up on may still be reading one. */
+const sealedBuffers = createChunkBuffers();
 
 /** Every sealer in a process shares one pool, which starts on first use. */
 export function sealerIn(assetsDir: string): Sealer {
     function inThread<Result>(name: keyof Sealer, task: SealTask): Promise<Result> {
         const pool = pools.get(assetsDir) ?? startPool(assetsDir);
         pools.set(assetsDir, pool);
-        return pool.run(task, { name, transferList: [task.bytes.buffer as ArrayBuffer] }) as Promise<Result>;
+        const transferList = [task.bytes.buffer].concat(task.into ?? []) as ArrayBuffer[];
+        return pool.run(task, { name, transferList }) as Promise<Result>;
     }
     return {
         async seal(task) {
@@ -32,9 +46,11 @@ export function sealerIn(assetsDir: string): Sealer {
             if (bytes.length < WORTH_A_THREAD_BYTES) return sealChunk(task);
             // The files of a batch are views of one body, which cannot go to a thread with any one of them.
             const sharesBuffer = bytes.length < bytes.buffer.byteLength;
-            return inThread('seal', { ...task, bytes: sharesBuffer ? new Uint8Array(bytes) : bytes });
+            const into = sealedBuffers.take(sealedSize(bytes.length)).buffer;
+            return inThread('seal', { ...task, into, bytes: sharesBuffer ? new Uint8Array(bytes) : bytes });
         },
         open: async (task) => (task.bytes.length < WORTH_A_THREAD_BYTES ? openFrames(task) : inThread('open', task)),
+        recycle: ({ bytes }) => sealedBuffers.giveBack(bytes),
     };
 }
 

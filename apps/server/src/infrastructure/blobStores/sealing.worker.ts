@@ -1,9 +1,11 @@
+import { releaseBytes } from '@stowgate/shared/blobs';
 import { move, transferableSymbol, valueSymbol } from 'piscina';
 
 import { openFrames, sealChunk, type OpenTask, type SealTask } from './sealedChunk';
 
 export function seal(task: SealTask): unknown {
     const sealed = sealChunk(task);
+    releaseBytes(task.bytes);
     return handedBack(sealed, sealed.bytes);
 }
 

@@ -1,5 +1,6 @@
 import {
     chunkSpans,
+    createChunkBuffers,
     idSchema,
     joinBytes,
     parseOrRefuse,
@@ -24,6 +25,9 @@ export interface ChunkShelf {
     clear(blobId: string): Promise<void>;
 }
 
+/** What `get` reads into. A caller that has finished with a chunk may give it back. */
+export const readBuffers = createChunkBuffers();
+
 export function storeFull(): Refusal {
     return new Refusal('store_unavailable', 'File storage is full. Contact your administrator');
 }
@@ -31,7 +35,7 @@ export function storeFull(): Refusal {
 /** An upload's id carries its size. So beginning writes nothing, and a small file is one object and one write. */
 export function createShelvedBlobStore(shelf: ChunkShelf): BlobStore {
     async function readSpan(blobId: string, span: ChunkSpan): Promise<Buffer> {
-        const bytes = Buffer.allocUnsafeSlow(rangeLength(span));
+        const bytes = Buffer.from(readBuffers.take(rangeLength(span)).buffer);
         if ((await shelf.read(blobId, span.index, span.start, bytes)) < bytes.length) {
             throw new Refusal('not_found', `Chunk ${span.index} is missing or cut short`);
         }

@@ -23,6 +23,7 @@ import express, { type Express, type Request, type RequestHandler, type Response
 
 import { checkBearer, type Caller } from '../../../api/caller';
 import { refusalFor } from '../../../api/errors';
+import { readBuffers } from '../../../infrastructure/blobStores/shelvedBlobStore';
 import type { ServerParts } from '../../../parts';
 import { beginUpload } from '../application/beginUpload';
 import { listStoredChunks } from '../application/listStoredChunks';
@@ -119,5 +120,5 @@ function sendParcel(response: Response, results: (Chunk | RefusedItem)[]): void 
     );
     response.writeHead(200, { 'content-type': 'application/octet-stream', 'content-length': totalLength(pieces) });
     for (const piece of pieces) response.write(piece);
-    response.end();
+    response.end(() => pieces.forEach(readBuffers.giveBack));
 }
