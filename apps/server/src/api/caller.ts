@@ -15,6 +15,7 @@ import {
 } from '@stowgate/shared';
 
 import { readAll } from '../infrastructure/database';
+import { sitesOf } from '../infrastructure/networkSites';
 import type { ServerParts } from '../parts';
 import { callerAddress } from './address';
 
@@ -57,11 +58,8 @@ export async function checkCaller(
     const end = accountBar(user, clock.now()) ?? session.endedBy;
     if (end) throw sessionEndRefusal(end);
 
-    if (company.networkEnforce) {
-        const found = await db.networkSites.where('companyId', '==', company.id).get();
-        const sites = found.docs.map((site) => site.data());
-        if (!siteOfAddress(sites, ip)) throw new Refusal('network_denied');
-    }
+    const offNetwork = company.networkEnforce && !siteOfAddress(await sitesOf(db, company.id), ip);
+    if (offNetwork) throw new Refusal('network_denied');
     if (!ROLES_ADMITTED[access].includes(user.role)) throw new Refusal('forbidden');
     return { user, company, session, ip };
 }

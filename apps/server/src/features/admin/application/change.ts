@@ -12,6 +12,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { Caller } from '../../../api/caller';
 import { retryLostRaces } from '../../../infrastructure/contention';
 import { readAll } from '../../../infrastructure/database';
+import { sitesOf } from '../../../infrastructure/networkSites';
 import type { ServerParts } from '../../../parts';
 import { actorOf, logAction, operatorAt, type Action } from '../../audit/application/eventLog';
 import { ownedBy } from '../domain/ownership';
@@ -61,7 +62,6 @@ export async function readUser({ db }: ServerParts, { transaction, company }: Ch
     return ownedBy(company, (await transaction.get(db.users.doc(userId))).data());
 }
 
-export async function readSites({ db }: ServerParts, { transaction, company }: Change): Promise<NetworkSite[]> {
-    const sites = await transaction.get(db.networkSites.where('companyId', '==', company.id));
-    return sites.docs.map((site) => site.data());
+export function readSites({ db }: ServerParts, { transaction, company }: Change): Promise<NetworkSite[]> {
+    return sitesOf(db, company.id, transaction);
 }

@@ -9,6 +9,7 @@ import {
 import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
 import type { Caller } from '../../../api/caller';
+import { sitesOf } from '../../../infrastructure/networkSites';
 import type { ServerParts } from '../../../parts';
 
 /** Keeps the preview inside a call's time-out. */
@@ -19,8 +20,7 @@ export async function previewNetworkPolicy(
     { company, ip: address }: Caller,
     { withoutSiteId }: CallInput<'previewNetworkPolicy'>,
 ): Promise<NetworkPreview> {
-    const registered = await db.networkSites.where('companyId', '==', company.id).get();
-    const sites = registered.docs.flatMap((site) => (site.id === withoutSiteId ? [] : site.data()));
+    const sites = (await sitesOf(db, company.id)).filter(({ id }) => id !== withoutSiteId);
     const signIns = db.loginEvents
         .where('companyId', '==', company.id)
         .where('result', '==', 'success')

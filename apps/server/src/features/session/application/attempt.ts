@@ -12,6 +12,7 @@ import {
 
 import { derivedId } from '../../../infrastructure/derivedId';
 import { locationOf } from '../../../infrastructure/location';
+import { sitesOf } from '../../../infrastructure/networkSites';
 import type { Snapshot } from '../../../infrastructure/preconditions';
 import type { ServerParts } from '../../../parts';
 import { readThrottle, type Throttle } from '../../policy/application/throttle';
@@ -48,14 +49,10 @@ export async function openAttempt({ db, settings }: ServerParts, ip: string, req
     const companyId = company?.id ?? derivedId('no company', request.company);
     const [name, sites, location] = await Promise.all([
         db.loginNames.doc(loginNameId(companyId, request.user)).get(),
-        db.networkSites.where('companyId', '==', companyId).get(),
+        sitesOf(db, companyId),
         locationOf(ip, settings.locationDir),
     ]);
     const userId = name.data()?.userId ?? derivedId('no user', companyId, request.user);
-    const site = siteOfAddress(
-        sites.docs.map((stored) => stored.data()),
-        ip,
-    );
     const verdicts = new Map<string | undefined, PasswordVerdict>();
     return {
         request,
@@ -63,7 +60,7 @@ export async function openAttempt({ db, settings }: ServerParts, ip: string, req
         userId,
         deviceId: derivedId(userId, request.device.fingerprint),
         ip,
-        siteName: site?.name ?? null,
+        siteName: siteOfAddress(sites, ip)?.name ?? null,
         location,
         async judgePassword(credential) {
             const hash = credential?.hashes[0];
