@@ -46,7 +46,7 @@ export async function exportDevApp(outDir: string): Promise<void> {
     await bundleAppAssets(APP_DIR);
     await promisify(execFile)(
         packageBin('expo'),
-        ['export', '--platform', 'web', '--no-minify', '--output-dir', outDir],
+        ['export', '--platform', 'web', '--no-minify', '--max-workers', '2', '--output-dir', outDir],
         {
             cwd: APP_DIR,
             // A release's address, left in the shell, would point the tests at a real server.

@@ -1,4 +1,5 @@
 import { spawnSync } from 'node:child_process';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
 import { bundleAppAssets } from './bundleAssets.mts';
@@ -11,6 +12,6 @@ if (!process.env.EXPO_PUBLIC_SERVER_URL) {
 await bundleAppAssets(APP_DIR);
 // Metro's cache would keep the server address of an earlier build. Hermes has no compiler for Linux on Arm.
 const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? ' --no-bytecode' : '';
-const command = `expo export --platform all --source-maps --clear${bytecode}`;
+const command = `expo export --platform all --source-maps --max-workers ${availableParallelism()} --clear${bytecode}`;
 const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 process.exitCode = spawnSync(command, { cwd: APP_DIR, env, shell: true, stdio: 'inherit' }).status ?? 1;
