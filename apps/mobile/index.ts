@@ -1,3 +1,5 @@
+import './src/styles/browser.css';
+
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 

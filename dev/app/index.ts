@@ -1,3 +1,5 @@
+import '@stowgate/mobile/src/styles/browser.css';
+
 import { App } from '@stowgate/mobile/src/app/App';
 import { createAppServices } from '@stowgate/mobile/src/services/appServices';
 import { registerRootComponent } from 'expo';

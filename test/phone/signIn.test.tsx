@@ -8,7 +8,7 @@ import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-lo
 import * as ScreenCapture from 'expo-screen-capture';
 import { getItemAsync } from 'expo-secure-store';
 import { getReactNativePersistence } from 'firebase/auth';
-import { AppState, Linking, Modal, Platform } from 'react-native';
+import { AccessibilityInfo, AppState, BackHandler, Linking, Modal, Platform } from 'react-native';
 
 import { fill, newCompany, openApp, openAppAs, press, submitSignIn } from './support/app';
 import { phoneDisk } from './support/native/fileSystem';
@@ -45,6 +45,11 @@ test('a rooted phone is refused, and a sound one sets up a second factor and sig
     await openApp();
     await submitSignIn(company.admin.login);
     expect(await screen.findByText('This device does not meet company policy')).toBeOnTheScreen();
+    await waitFor(() =>
+        expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+            expect.stringContaining('company policy'),
+        ),
+    );
 
     await press('Sign in');
     jest.mocked(Linking.openURL).mockResolvedValueOnce(true);
@@ -63,6 +68,23 @@ test('a rooted phone is refused, and a sound one sets up a second factor and sig
             .sort()
             .join(' '),
     ).toBe('code_required device_denied success');
+});
+
+test('Back leads from a later step of sign-in to its first', async () => {
+    const { company } = await newCompany();
+    await company.admin.call('setPolicy', { deviceMode: 'approval' });
+    const onBack = jest.spyOn(BackHandler, 'addEventListener');
+    await openApp();
+    await submitSignIn(company.admin.login);
+    await screen.findByText('Device Pending');
+
+    if (Platform.OS === 'android') {
+        const pressBack = await waitFor(() => onBack.mock.lastCall[1]);
+        act(() => void pressBack());
+    } else {
+        await press('Back to sign-in');
+    }
+    expect(await screen.findByLabelText('User ID')).toHaveDisplayValue('admin');
 });
 
 test("an admin's lock shows its reason, wipes lists and copies, and keeps the fingerprint", async () => {

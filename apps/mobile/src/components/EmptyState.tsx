@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, space, type Tone } from '../styles/tokens';
 import { Button } from './Button';
 import { IconTile, type IconName } from './Icon';
+import { useAnnouncement } from './useAnnouncement';
 import { Words } from './Words';
 
 interface EmptyStateProps extends PropsWithChildren {
@@ -15,6 +16,7 @@ interface EmptyStateProps extends PropsWithChildren {
 
 /** Its children are the action to take. */
 export function EmptyState({ icon, message, detail, tone, children }: EmptyStateProps): ReactElement {
+    useAnnouncement(tone === 'danger' ? message : null);
     return (
         <View style={styles.state}>
             <IconTile name={icon} size={64} tone={tone} />
@@ -22,7 +24,7 @@ export function EmptyState({ icon, message, detail, tone, children }: EmptyState
                 {message}
             </Words>
             {detail !== undefined && (
-                <Words size="label" color="secondary" centered>
+                <Words size="label" color="secondary" centered style={styles.detail}>
                     {detail}
                 </Words>
             )}
@@ -44,4 +46,5 @@ export function Awaiting({ error, retry }: { error?: { message: string } | null;
 
 const styles = StyleSheet.create({
     state: { alignItems: 'center', gap: space.md, paddingVertical: space.xl, paddingHorizontal: space.md },
+    detail: { maxWidth: 440, marginTop: -space.sm },
 });

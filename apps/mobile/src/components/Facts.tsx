@@ -25,7 +25,7 @@ export function Facts({ facts }: { facts: Record<string, string | null | undefin
 
 const styles = StyleSheet.create({
     list: { gap: 10 },
-    fact: { flexDirection: 'row', gap: space.md },
-    label: { width: '32%' },
+    fact: { flexDirection: 'row', gap: space.sm },
+    label: { width: '31%' },
     value: { flex: 1, minWidth: 0 },
 });

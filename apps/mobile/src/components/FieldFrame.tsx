@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radius, shadows, space } from '../styles/tokens';
+import { useAnnouncement } from './useAnnouncement';
 import { Words } from './Words';
 
 export interface FieldProps {
@@ -14,12 +15,19 @@ export interface FieldProps {
 export function FieldFrame(props: PropsWithChildren<FieldProps & { focused?: boolean }>): ReactElement {
     const { label, error, hint, focused, children } = props;
     const note = error ?? hint;
+    useAnnouncement(error);
     return (
         <View style={styles.field}>
             <View style={[styles.box, focused && styles.focused, error !== undefined && styles.wrong]}>
                 {children}
                 <View aria-hidden style={styles.notch}>
-                    <Words size="caption" bold numberOfLines={1} color={focused ? 'brandBright' : 'secondary'}>
+                    <Words
+                        size="caption"
+                        bold
+                        numberOfLines={1}
+                        maxFontSizeMultiplier={1.4}
+                        color={focused ? 'brandBright' : 'secondary'}
+                    >
                         {label}
                     </Words>
                 </View>

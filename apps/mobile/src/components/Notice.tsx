@@ -1,9 +1,10 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { radius, space, tones, type Tone } from '../styles/tokens';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
+import { useAnnouncement } from './useAnnouncement';
 import { Words } from './Words';
 
 const ICONS: Partial<Record<Tone, IconName>> = {
@@ -17,16 +18,19 @@ interface NoticeProps extends PropsWithChildren {
     message: string | null | undefined;
     tone?: Tone;
     icon?: IconName;
+    style?: StyleProp<ViewStyle>;
 }
 
-export function Notice({ message, tone = 'brand', icon, children }: NoticeProps): ReactElement | null {
+export function Notice({ message, tone = 'brand', icon, style, children }: NoticeProps): ReactElement | null {
+    const isOutcome = tone === 'danger' || tone === 'success';
+    useAnnouncement(isOutcome ? message : null);
     if (!message) return null;
     const { ink, tint } = tones[tone];
     return (
         <Row
             role={tone === 'danger' ? 'alert' : 'status'}
-            aria-live="polite"
-            style={[styles.notice, { backgroundColor: tint, borderColor: `${ink}44` }]}
+            aria-live={isOutcome ? undefined : 'polite'}
+            style={[styles.notice, { backgroundColor: tint, borderColor: `${ink}44` }, style]}
         >
             <Icon name={icon ?? ICONS[tone] ?? 'information-outline'} size={20} color={ink} />
             <Words size="label" style={styles.message}>

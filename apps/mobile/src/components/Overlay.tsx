@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radius, shadows, space } from '../styles/tokens';
 import { Coverable, CoverContext } from './Coverable';
+import { useFocusReturn } from './useFocusReturn';
 import { useModalTurn } from './useModalTurn';
 
 interface OverlayProps extends PropsWithChildren {
@@ -16,6 +17,7 @@ interface OverlayProps extends PropsWithChildren {
 export function Overlay({ label, position, onClose, children }: OverlayProps): ReactElement {
     const { top, bottom } = useSafeAreaInsets();
     const hasTurn = useModalTurn();
+    useFocusReturn();
     const margins = { marginTop: top + space.md, marginBottom: bottom + space.md };
     // A Modal takes Back first. Under the lock screen it must leave the app, and not close a half-filled form.
     const onBack = use(CoverContext) ? () => BackHandler.exitApp() : onClose;

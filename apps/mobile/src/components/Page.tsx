@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type PropsWithChildren, type ReactElement } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useOnline } from '../app/state/services';
@@ -12,16 +12,21 @@ import { PageHeader, type PageHeaderProps } from './PageHeader';
 interface PageProps extends PageHeaderProps, PropsWithChildren {
     /** `form` scrolls in a narrow column and `board` in a wide one. `list` leaves the scrolling to its DataList. */
     layout?: 'form' | 'board' | 'list';
+    /** For a list of rows, which would be hard to follow across a table's width. */
+    narrow?: boolean;
+    /** What a pull does on a form or board whose content is not live. */
+    onRefresh?: () => void;
 }
 
 /** A signed-in screen: its header, the Offline banner, and content that stays clear of bars and the keyboard. */
-export function Page({ layout = 'form', children, ...header }: PageProps): ReactElement {
+export function Page(props: PageProps): ReactElement {
+    const { layout = 'form', narrow = layout === 'form', onRefresh, children, ...header } = props;
     const { top, bottom, left, right } = useSafeAreaInsets();
     const isTab = use(BottomTabBarHeightContext) !== undefined;
     const isWide = useIsWide();
     const online = useOnline();
     const safeArea = { paddingTop: top, paddingLeft: left, paddingRight: right, marginBottom: isTab ? 0 : bottom };
-    const column = [styles.column, isWide && styles.roomy, layout === 'form' && styles.narrow];
+    const column = [styles.column, isWide && styles.roomy, narrow && styles.narrow];
     return (
         <KeyboardAvoidingView behavior="padding" style={[styles.page, safeArea]}>
             <View style={[column, styles.head, isWide && styles.roomyHead]}>
@@ -34,6 +39,7 @@ export function Page({ layout = 'form', children, ...header }: PageProps): React
                 <ScrollView
                     tabIndex={0}
                     keyboardShouldPersistTaps="handled"
+                    refreshControl={onRefresh && <RefreshControl refreshing={false} onRefresh={onRefresh} />}
                     contentContainerStyle={[column, styles.scrolled]}
                 >
                     {children}

@@ -1,11 +1,17 @@
+import { useRoute } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppNavigation } from '../app/navigation/hooks';
-import { space } from '../styles/tokens';
+import { isSectionRoute } from '../app/navigation/sections';
+import { HEADER_PT, space, type } from '../styles/tokens';
+import { useIsWide } from '../styles/useIsWide';
 import { IconButton } from './Button';
 import { IconTile, type IconName } from './Icon';
 import { Words } from './Words';
+
+/** About what fits on one line of a small phone, beside Back and one action. */
+const LARGE_TITLE_CHARACTERS = 14;
 
 export interface PageHeaderProps {
     icon: IconName;
@@ -19,18 +25,30 @@ export interface PageHeaderProps {
 export function PageHeader(props: PageHeaderProps & { isTab: boolean }): ReactElement {
     const { icon, overline, title, subtitle, actions, isTab } = props;
     const navigation = useAppNavigation();
+    const route = useRoute();
+    const isWide = useIsWide();
+    const isTopLevel = isTab || (isWide && isSectionRoute(route));
+    const isLong = !isWide && title.length > LARGE_TITLE_CHARACTERS;
     return (
         <View style={styles.header}>
-            {isTab ? (
-                <IconTile name={icon} size={48} />
-            ) : (
-                <IconButton label="Back" icon="arrow-left" kind="secondary" onPress={navigation.goBack} />
-            )}
+            <View style={styles.end}>
+                {isTopLevel ? (
+                    <IconTile name={icon} size={HEADER_PT} />
+                ) : (
+                    <IconButton label="Back" icon="arrow-left" kind="secondary" onPress={navigation.goBack} />
+                )}
+            </View>
             <View style={styles.words}>
                 <Words size="overline" color="accent" numberOfLines={1}>
                     {overline}
                 </Words>
-                <Words role="heading" size="title" numberOfLines={1} adjustsFontSizeToFit minimumFontScale={0.75}>
+                <Words
+                    role="heading"
+                    size="title"
+                    numberOfLines={2}
+                    maxFontSizeMultiplier={1.5}
+                    style={isLong && styles.longTitle}
+                >
                     {title}
                 </Words>
                 {subtitle !== undefined && (
@@ -39,9 +57,9 @@ export function PageHeader(props: PageHeaderProps & { isTab: boolean }): ReactEl
                     </Words>
                 )}
             </View>
-            <View style={styles.actions}>
+            <View style={styles.end}>
                 {actions}
-                {isTab && (
+                {isTopLevel && (
                     <IconButton label="Settings" icon="cog-outline" onPress={() => navigation.navigate('Settings')} />
                 )}
             </View>
@@ -50,7 +68,9 @@ export function PageHeader(props: PageHeaderProps & { isTab: boolean }): ReactEl
 }
 
 const styles = StyleSheet.create({
-    header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-    words: { flex: 1, minWidth: 0 },
-    actions: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+    header: { flexDirection: 'row', alignItems: 'flex-start', gap: 12 },
+    words: { flex: 1, justifyContent: 'center', minWidth: 0, minHeight: HEADER_PT },
+    // Its first line ends where a large title's does.
+    longTitle: { ...type.heading, marginTop: type.title.lineHeight - type.heading.lineHeight },
+    end: { flexDirection: 'row', alignItems: 'center', gap: space.xs, minHeight: HEADER_PT },
 });

@@ -8,18 +8,20 @@ interface SectionProps extends PropsWithChildren {
     title?: string;
     /** For rows, which bring their own padding. */
     flush?: boolean;
+    /** As tall as its neighbours in a row. */
+    grow?: boolean;
 }
 
 /** A card, with an optional label above it. */
-export function Section({ title, flush, children }: SectionProps): ReactElement {
+export function Section({ title, flush, grow, children }: SectionProps): ReactElement {
     return (
-        <View style={styles.section}>
+        <View style={[styles.section, grow && styles.grow]}>
             {title !== undefined && (
                 <Words role="heading" aria-level={2} size="overline" color="secondary" style={styles.title}>
                     {title}
                 </Words>
             )}
-            <View style={[styles.card, flush && styles.flush]}>{children}</View>
+            <View style={[styles.card, flush && styles.flush, grow && styles.grow]}>{children}</View>
         </View>
     );
 }
@@ -35,5 +37,6 @@ const styles = StyleSheet.create({
         borderColor: colors.border,
         backgroundColor: colors.card,
     },
+    grow: { flexGrow: 1 },
     flush: { gap: 0, padding: space.sm },
 });

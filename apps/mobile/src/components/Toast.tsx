@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radius, shadows, space } from '../styles/tokens';
+import { HEADER_PT, shadows, space } from '../styles/tokens';
+import { useIsWide } from '../styles/useIsWide';
 import { Notice } from './Notice';
 
 export interface ToastContent {
@@ -10,18 +11,20 @@ export interface ToastContent {
     tone: 'success' | 'danger';
 }
 
+/** On a phone it takes the header's place, clear of the keyboard and the tab bar. */
 export function Toast(content: ToastContent): ReactElement {
-    const { top } = useSafeAreaInsets();
+    const { top, bottom } = useSafeAreaInsets();
+    const isWide = useIsWide();
+    const place = isWide ? { bottom: bottom + space.lg } : { top: top + space.sm };
     return (
-        <View style={[styles.dock, { top: top + space.sm }]}>
-            <View style={styles.toast}>
-                <Notice {...content} />
-            </View>
+        <View style={[styles.dock, place]}>
+            <Notice {...content} style={[styles.toast, isWide && styles.short]} />
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    dock: { position: 'absolute', left: space.md, right: space.md, alignItems: 'center', pointerEvents: 'none' },
-    toast: { width: '100%', maxWidth: 440, borderRadius: radius.md, boxShadow: shadows.floating },
+    dock: { position: 'absolute', left: 12, right: 12, alignItems: 'center', pointerEvents: 'none' },
+    toast: { width: '100%', minHeight: HEADER_PT + 6, boxShadow: shadows.floating },
+    short: { maxWidth: 440 },
 });

@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigationState, useRoute } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
@@ -7,6 +7,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { useIsWide } from '../../styles/useIsWide';
 import { SCREENS, TABS, useAllowed } from './destinations';
 import type { ParamList } from './hooks';
+import { isSectionRoute } from './sections';
 import { TabBar } from './TabBar';
 
 const Stack = createStackNavigator<ParamList>();
@@ -53,8 +54,12 @@ function HomeTabs(): ReactElement {
 }
 
 /** In a browser a covered screen would still take the keyboard's focus. */
-function FocusedOnly({ children }: PropsWithChildren): ReactElement {
+function FocusedOnly({ children }: PropsWithChildren): ReactElement | null {
     const covered = !useIsFocused() && Platform.OS === 'web';
+    const route = useRoute();
+    const lastSectionKey = useNavigationState(({ routes }) => routes.findLast(isSectionRoute)?.key);
+    // An earlier section is only a place to go back to, and need not keep its lists live.
+    if (isSectionRoute(route) && route.key !== lastSectionKey) return null;
     return <View style={[styles.fill, covered && styles.hidden]}>{children}</View>;
 }
 

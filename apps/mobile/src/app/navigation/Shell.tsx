@@ -1,29 +1,18 @@
-import {
-    DarkTheme,
-    NavigationContainer,
-    useNavigationContainerRef,
-    type LinkingOptions,
-} from '@react-navigation/native';
+import { DarkTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors } from '../../styles/tokens';
 import { useIsWide } from '../../styles/useIsWide';
 import { FEATURES } from '../features';
-import { SCREENS, TABS } from './destinations';
+import { SCREENS } from './destinations';
 import type { ParamList } from './hooks';
+import { LINKING } from './linking';
 import { RootStack } from './RootStack';
+import { withSection } from './sections';
 import { SideBar } from './SideBar';
 
 const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, primary: colors.brand, background: colors.canvas } };
-
-const pathsOf = (entries: { name: string; path: string }[]): Record<string, string> =>
-    Object.fromEntries(entries.map(({ name, path }) => [name, path]));
-
-const LINKING: LinkingOptions<ParamList> = {
-    prefixes: ['stowgate://'],
-    config: { initialRouteName: 'Home', screens: { Home: { screens: pathsOf(TABS) }, ...pathsOf(SCREENS) } },
-};
 
 /** The signed-in app. Features' providers sit above the screens, so long work outlives them. */
 export function Shell(): ReactElement {
@@ -36,10 +25,15 @@ export function Shell(): ReactElement {
         setTrail(routes.map(({ name, state }) => state?.routes[state.index ?? 0]?.name ?? name));
     }
 
+    function openSection(name: string): void {
+        const state = container.getRootState();
+        if (state) container.resetRoot(withSection(state, name));
+    }
+
     const screenName = SCREENS.find(({ name }) => name === trail.at(-1))?.name ?? 'Home';
     const screens = (
         <View style={styles.shell}>
-            {isWide && <SideBar trail={trail} />}
+            {isWide && <SideBar trail={trail} onOpenSection={openSection} />}
             <View role="main" style={styles.main}>
                 <RootStack />
                 {FEATURES.map(({ Overlay }, index) => Overlay && <Overlay key={index} screenName={screenName} />)}

@@ -1,4 +1,4 @@
-import { CommonActions, StackActions } from '@react-navigation/native';
+import { StackActions } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -11,9 +11,15 @@ import { colors, radius, space, TOUCH_TARGET_PT } from '../../styles/tokens';
 import { useAccount } from '../state/account';
 import { SCREENS, TABS, useAllowed } from './destinations';
 import { useAppNavigation } from './hooks';
+import { isSectionRoute, sectionRoute } from './sections';
 
-/** `trail` names the open tab and each screen above it. The last of them that the bar lists is marked. */
-export function SideBar({ trail }: { trail: string[] }): ReactElement {
+interface SideBarProps {
+    /** The open tab and each screen above it. The last of them that the bar lists is marked. */
+    trail: string[];
+    onOpenSection: (name: string) => void;
+}
+
+export function SideBar({ trail, onOpenSection }: SideBarProps): ReactElement {
     const { user, company } = useAccount();
     const { dispatch } = useAppNavigation();
     const tabs = useAllowed(TABS);
@@ -21,12 +27,6 @@ export function SideBar({ trail }: { trail: string[] }): ReactElement {
         consoleEntry ? [{ name, title, icon: consoleEntry.icon }] : [],
     );
     const active = trail.findLast((step) => [...tabs, ...sections].some(({ name }) => name === step)) ?? tabs[0]?.name;
-
-    function openSection(name: string): void {
-        dispatch(({ routes }) =>
-            CommonActions.reset({ index: 1, routes: [{ key: routes[0]?.key, name: 'Home' }, { name }] }),
-        );
-    }
 
     return (
         <SafeAreaView role="navigation" aria-label="Main" edges={['top', 'bottom', 'left']} style={styles.bar}>
@@ -50,7 +50,7 @@ export function SideBar({ trail }: { trail: string[] }): ReactElement {
                             {...section}
                             nested
                             selected={name === active}
-                            onPress={() => openSection(name)}
+                            onPress={() => onOpenSection(name)}
                         />
                     ))}
                 </View>
@@ -85,7 +85,12 @@ function Item({ title, icon, selected, nested, onPress }: ItemProps): ReactEleme
             style={[styles.item, nested && styles.nested, selected && styles.selected]}
         >
             <Icon name={icon} size={nested ? 18 : 22} color={selected ? colors.brandBright : colors.secondary} />
-            <Words size={nested ? 'label' : 'body'} bold={selected} color={selected ? 'text' : 'secondary'}>
+            <Words
+                size={nested ? 'label' : 'body'}
+                bold={selected}
+                color={selected ? 'text' : 'secondary'}
+                style={styles.title}
+            >
                 {title}
             </Words>
         </Tappable>
@@ -104,6 +109,7 @@ const styles = StyleSheet.create({
         paddingHorizontal: 12,
         borderRadius: radius.md,
     },
+    title: { flex: 1 },
     nested: { marginLeft: space.md },
     selected: { backgroundColor: colors.brandTint },
     who: { paddingHorizontal: space.lg, paddingVertical: space.md, borderTopWidth: 1, borderColor: colors.border },

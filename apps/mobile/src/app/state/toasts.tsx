@@ -1,5 +1,4 @@
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import { Toast, type ToastContent } from '../../components/Toast';
 import { requiredContext } from './requiredContext';
@@ -23,7 +22,6 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
 
     useEffect(() => {
         if (!shown) return undefined;
-        AccessibilityInfo.announceForAccessibility(shown.message);
         const timer = setTimeout(() => setShown(null), SHOWN_FOR_MS[shown.tone]);
         return () => clearTimeout(timer);
     }, [shown]);

@@ -32,7 +32,7 @@ export const linksFeature: Feature = {
         {
             name: 'LinkDetail',
             title: 'Link Detail',
-            path: 'link/:linkId',
+            path: 'my-links/:linkId',
             component: LinkDetailPage,
             allowed: forStaff,
         },

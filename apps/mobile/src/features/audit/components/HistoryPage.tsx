@@ -1,15 +1,13 @@
 import { countOf, HISTORY_TITLES, type DocumentOf, type HistoryName } from '@stowgate/shared';
 import type { ReactElement, ReactNode } from 'react';
 
-import { useOnline } from '../../../app/state/services';
-import { Button, IconButton } from '../../../components/Button';
 import { DataTable, type DataTableProps } from '../../../components/DataTable';
 import { EmptyState } from '../../../components/EmptyState';
+import { HeaderButton } from '../../../components/HeaderButton';
 import type { IconName } from '../../../components/Icon';
 import { Notice } from '../../../components/Notice';
 import { Page } from '../../../components/Page';
 import { Row } from '../../../components/Row';
-import { useIsWide } from '../../../styles/useIsWide';
 import type { History } from '../hooks/useHistory';
 import { DateFilter } from './DateFilter';
 import { UserFilter } from './UserFilter';
@@ -28,8 +26,6 @@ interface HistoryPageProps<Name extends HistoryName> extends Omit<
 export function HistoryPage<Name extends HistoryName>(props: HistoryPageProps<Name>): ReactElement {
     const { history, icon, filters, children, ...table } = props;
     const { name, filter, narrow, source, exporting } = history;
-    const ExportButton = useIsWide() ? Button : IconButton;
-    const disabled = !useOnline() || exporting.busy;
     return (
         <Page
             icon={icon}
@@ -37,11 +33,11 @@ export function HistoryPage<Name extends HistoryName>(props: HistoryPageProps<Na
             title={HISTORY_TITLES[name]}
             layout="list"
             actions={
-                <ExportButton
+                <HeaderButton
                     label="Export CSV"
                     icon="file-export-outline"
                     kind="secondary"
-                    disabled={disabled}
+                    disabled={exporting.busy}
                     onPress={exporting.run}
                 />
             }

@@ -17,7 +17,7 @@ interface RankingProps {
 export function Ranking({ title, bars }: RankingProps): ReactElement {
     const longest = Math.max(0, ...bars.map(({ count }) => count));
     return (
-        <Section title={title} flush>
+        <Section title={title} flush grow>
             {longest === 0 ? (
                 <Words size="label" color="secondary" style={styles.nothing}>
                     No records in this period

@@ -26,6 +26,7 @@ export function ActiveUsersPage(): ReactElement {
             title="Active users"
             subtitle={answer ? `Signed in or moved a file since ${formatDateTime(answer.from)}` : undefined}
             layout="list"
+            narrow
         >
             <DataList
                 source={combined([users, { rows: null, error, retry }], active)}

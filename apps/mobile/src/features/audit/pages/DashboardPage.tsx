@@ -23,6 +23,7 @@ export function DashboardPage(): ReactElement {
             title="Dashboard"
             subtitle={answer ? `Since ${formatDateTime(answer.from)}` : 'Sign-ins and transfers'}
             layout="board"
+            onRefresh={retry}
             actions={<IconButton label="Refresh" icon="refresh" onPress={retry} />}
         >
             <Segmented label="Period" choices={PERIODS} value={period} onChange={choosePeriod} />

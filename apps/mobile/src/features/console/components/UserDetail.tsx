@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Facts } from '../../../components/Facts';
+import { HeaderButton } from '../../../components/HeaderButton';
 import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
 import { Page } from '../../../components/Page';
@@ -12,7 +13,7 @@ import { Section } from '../../../components/Section';
 import { USER_ACTIONS } from '../domain/userActions';
 import { useUserDetail, type UserDetailModel } from '../hooks/useUserDetail';
 import { Columns } from './Columns';
-import { ConsoleButton, HeaderButton } from './ConsoleButton';
+import { ConsoleButton } from './ConsoleButton';
 import { DeviceRow } from './DeviceRow';
 import { ResetPasswordDialog } from './ResetPasswordDialog';
 import { ShortList } from './ShortList';

@@ -18,6 +18,7 @@ export function DeviceRequestsPage(): ReactElement {
     return (
         <Page
             layout="list"
+            narrow
             icon="cellphone-lock"
             overline="Security"
             title="Pending devices"

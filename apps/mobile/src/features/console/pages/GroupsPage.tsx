@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 
 import { DataTable, type Column } from '../../../components/DataTable';
 import { EmptyState } from '../../../components/EmptyState';
+import { HeaderButton } from '../../../components/HeaderButton';
 import { Page } from '../../../components/Page';
 import { Pill } from '../../../components/Pill';
-import { ConsoleButton, HeaderButton } from '../components/ConsoleButton';
+import { ConsoleButton } from '../components/ConsoleButton';
 import { permissionsOf } from '../domain/userWording';
 import { useGroupsPage, type GroupRow } from '../hooks/useGroupsPage';
 

@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 
 import { DataTable, type Column } from '../../../components/DataTable';
 import { EmptyState } from '../../../components/EmptyState';
+import { HeaderButton } from '../../../components/HeaderButton';
 import type { ListRowProps } from '../../../components/ListRow';
 import { Page } from '../../../components/Page';
-import { ConsoleButton, HeaderButton } from '../components/ConsoleButton';
+import { ConsoleButton } from '../components/ConsoleButton';
 import { useSharedFoldersPage, type SharedFolderRow } from '../hooks/useSharedFoldersPage';
 
 const ICON = 'folder-account-outline';

@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 
 import { DataTable, type Column } from '../../../components/DataTable';
 import { EmptyState } from '../../../components/EmptyState';
+import { HeaderButton } from '../../../components/HeaderButton';
 import type { ListRowProps } from '../../../components/ListRow';
 import { Page } from '../../../components/Page';
 import { Pill } from '../../../components/Pill';
 import { Row } from '../../../components/Row';
 import { SearchField } from '../../../components/SearchField';
 import { Select } from '../../../components/Select';
-import { HeaderButton } from '../components/ConsoleButton';
 import { ROLE_TILES, spaceOf } from '../domain/userWording';
 import { useUsersPage, type UserRow } from '../hooks/useUsersPage';
 

@@ -40,10 +40,12 @@ export function FolderToolbar({ browser }: { browser: FolderBrowser }): ReactEle
     const { root, selection, actions, uploads, online, showSheet } = browser;
     const isWide = useIsWide();
     const quota = root?.kind === 'mybox' && <QuotaBar />;
+    const limit = root && !uploads && <RightPill right={root.right} />;
     const offered = actions.offeredFor(selection.entries).filter(({ id }) => BULK_ACTIONS.includes(id));
 
     const wideTools = (
         <>
+            {limit}
             {quota}
             {uploads && (
                 <Button label="Trash" icon="trash-can-outline" kind="quiet" compact onPress={browser.openTrash} />
@@ -59,6 +61,7 @@ export function FolderToolbar({ browser }: { browser: FolderBrowser }): ReactEle
     return (
         <>
             {!isWide && quota}
+            {!isWide && limit && <Row>{limit}</Row>}
             {selection.active && browser.maySelect ? (
                 <SelectionBar selection={selection} actions={offered} />
             ) : (
@@ -68,7 +71,6 @@ export function FolderToolbar({ browser }: { browser: FolderBrowser }): ReactEle
                         <View style={styles.trail}>
                             <Breadcrumbs crumbs={browser.crumbs} />
                         </View>
-                        {root && !uploads && <RightPill right={root.right} />}
                         {isWide ? wideTools : phoneTools}
                     </Row>
                 </>

@@ -29,7 +29,6 @@ export function SharedPage(): ReactElement {
                         icon="folder-account"
                         title={name}
                         status={<RightPill right={right} />}
-                        chevron
                         onPress={() => openFolder({ id, rootId: id })}
                     />
                 )}

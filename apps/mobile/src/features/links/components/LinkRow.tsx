@@ -1,6 +1,6 @@
 import { isRevocable, type ShareLink } from '@stowgate/shared';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { fileKind } from '../../../components/fileKind';
 import { ListRow } from '../../../components/ListRow';
@@ -27,7 +27,7 @@ export function LinkRow({ link, onOpen, onRevoke }: LinkRowProps): ReactElement 
             {...fileKind(link.fileName)}
             title={link.fileName}
             detail={linkSummary(link, now)}
-            actions={revoke && <View style={styles.action}>{revoke}</View>}
+            actions={revoke}
             onPress={() => onOpen(link)}
         >
             <Row wrap style={styles.pills}>
@@ -41,5 +41,4 @@ export function LinkRow({ link, onOpen, onRevoke }: LinkRowProps): ReactElement 
 
 const styles = StyleSheet.create({
     pills: { gap: space.xs, marginTop: space.xs },
-    action: { paddingRight: space.sm },
 });

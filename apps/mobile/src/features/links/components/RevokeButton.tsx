@@ -1,8 +1,10 @@
 import type { ShareLink } from '@stowgate/shared';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useOnline } from '../../../app/state/services';
 import { Button, IconButton } from '../../../components/Button';
+import { space } from '../../../styles/tokens';
 import { useIsWide } from '../../../styles/useIsWide';
 
 interface RevokeButtonProps {
@@ -16,9 +18,17 @@ export function RevokeButton({ link, compact, onPress }: RevokeButtonProps): Rea
     const isWide = useIsWide();
     const button = { kind: 'danger', disabled: !useOnline(), onPress } as const;
     const spokenLabel = `Revoke ${link.fileName}`;
-    return compact && !isWide ? (
-        <IconButton {...button} label={spokenLabel} icon="link-variant-off" />
-    ) : (
-        <Button {...button} label="Revoke" spokenLabel={spokenLabel} compact />
+    return (
+        <View style={compact && styles.inRow}>
+            {compact && !isWide ? (
+                <IconButton {...button} label={spokenLabel} icon="link-variant-off" />
+            ) : (
+                <Button {...button} label="Revoke" spokenLabel={spokenLabel} compact />
+            )}
+        </View>
     );
 }
+
+const styles = StyleSheet.create({
+    inRow: { paddingRight: space.sm },
+});

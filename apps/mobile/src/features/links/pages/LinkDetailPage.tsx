@@ -47,6 +47,7 @@ export function LinkDetailPage(): ReactElement {
         <Page
             {...HEADER}
             layout="list"
+            narrow
             actions={revocable && <RevokeButton link={link} onPress={() => setRevoking(true)} />}
         >
             <DataList

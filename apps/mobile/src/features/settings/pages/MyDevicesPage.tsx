@@ -15,7 +15,7 @@ export function MyDevicesPage(): ReactElement {
     const { devices, online, leaving, setLeaving, signOutDevice, signOutEverywhere } = useMyDevicesPage();
     const close = (): void => setLeaving(null);
     return (
-        <Page layout="list" icon="devices" overline="Settings" title="My Devices">
+        <Page layout="list" narrow icon="devices" overline="Settings" title="My Devices">
             <Row>
                 <Button
                     label="Sign out everywhere"

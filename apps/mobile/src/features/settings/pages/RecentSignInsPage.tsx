@@ -25,6 +25,7 @@ export function RecentSignInsPage(): ReactElement {
     return (
         <Page
             layout="list"
+            narrow
             icon="history"
             overline="Settings"
             title="Recent Sign-ins"

@@ -38,6 +38,7 @@ export function TransfersPage(): ReactElement {
     return (
         <Page
             layout="list"
+            narrow
             icon="swap-vertical"
             overline="Your files"
             title="Transfers"

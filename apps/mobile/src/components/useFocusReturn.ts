@@ -1,0 +1,2 @@
+/** A phone's screen reader finds its own way back from a Modal. */
+export function useFocusReturn(): void {}
