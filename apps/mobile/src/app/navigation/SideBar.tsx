@@ -11,7 +11,6 @@ import { colors, radius, space, TOUCH_TARGET_PT } from '../../styles/tokens';
 import { useAccount } from '../state/account';
 import { SCREENS, TABS, useAllowed } from './destinations';
 import { useAppNavigation } from './hooks';
-import { isSectionRoute, sectionRoute } from './sections';
 
 interface SideBarProps {
     /** The open tab and each screen above it. The last of them that the bar lists is marked. */
