@@ -6,7 +6,7 @@ const project = (name: string, include: string[]) => ({
         name,
         include,
         isolate: name !== 'integration',
-        setupFiles: 'test/support/quiet.ts',
+        setupFiles: 'test/support/vitestSetup.ts',
         testTimeout: 120_000,
         hookTimeout: 120_000,
     },

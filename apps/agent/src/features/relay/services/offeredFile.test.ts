@@ -29,7 +29,7 @@ test.each([constants.S_IFCHR, constants.S_IFBLK])('a file of mode %i is refused'
 test('a file that changes after it was offered is refused', async () => {
     const offered = await open();
     const source = offered.sourceFrom(6);
-    expect(String(await source.read(0, 4))).toBe('line');
+    expect(new TextDecoder().decode(await source.read(0, 4))).toBe('line');
     await appendFile(file, 'more');
     await expect(source.stat()).rejects.toMatchObject({ code: 'source_changed' });
     await offered.close();
