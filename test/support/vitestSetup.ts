@@ -2,8 +2,9 @@ import './quiet';
 
 import { afterAll, vi } from 'vitest';
 
-// Files that share a worker also share the Firebase SDKs, so none may leave a spy behind.
+// Files that share a worker share only the installed packages: no spy, and no module of ours with a stack in it.
 afterAll(() => {
     vi.restoreAllMocks();
     vi.unstubAllEnvs();
+    vi.resetModules();
 });
