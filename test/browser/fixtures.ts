@@ -84,7 +84,8 @@ export async function openTab(page: Page, name: string) {
 
 /** Fails on anything serious that axe finds. With SCREENSHOT_DIR set, also pictures the screen at three sizes. */
 export async function checkScreen(page: Page, name: string) {
-    const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+    // axe cannot enter the PDF viewer's sandboxed frame, and its knocking is a warning in the console.
+    const { violations } = await new AxeBuilder({ page }).options({ iframes: false }).setLegacyMode().analyze();
     const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
     const findings = serious.map(
         ({ id, nodes }) => `${id}: ${nodes.map((node) => node.html.slice(0, 200)).join(' | ')}`,

@@ -12,7 +12,10 @@ export function lacksIndex(error: unknown): boolean {
 }
 
 function lostRace(error: unknown): boolean {
-    return error instanceof Error && 'code' in error && LOST_RACE_CODES.includes(error.code) && !lacksIndex(error);
+    if (!(error instanceof Error && 'code' in error)) return false;
+    // How the emulator reports a transaction that contention ended. The SDK does not retry it.
+    if (error.code === GrpcStatus.INVALID_ARGUMENT) return /transaction is invalid or closed/i.test(error.message);
+    return LOST_RACE_CODES.includes(error.code) && !lacksIndex(error);
 }
 
 /**
