@@ -41,7 +41,7 @@ test('check 12: a PC that was stopped or killed shows offline since when, and ca
     await page.getByRole('button', { name: `Remove ${PC_NAME}` }).click();
     await page.getByRole('button', { name: 'Remove', exact: true }).click();
     await expect(page.getByRole('dialog')).toHaveCount(0);
-    // The emulator can fail to tell other listeners of a change that the killed agent was listening for.
+    // After an agent is killed, the page's listener has missed this removal. The emulator is the suspect.
     await page.reload();
     await expect(page.getByText('Install the desktop agent and sign in to add a PC')).toBeVisible();
 });
