@@ -1,4 +1,5 @@
-import { connect, type Client } from '@stowgate/client';
+import type { Client } from '@stowgate/client';
+import { connect } from '@stowgate/client/live';
 import { createCompany } from '@stowgate/server/features/admin/application/createCompany';
 import { derivedId } from '@stowgate/server/infrastructure/derivedId';
 import { BYTES_PER_GB, DAY_MS } from '@stowgate/shared';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { connect, writePresence } from '@stowgate/client';
+import { connect, writePresence } from '@stowgate/client/live';
 
 import type { Stack } from '../stack/startStack';
 import { DEMO_COMPANY, DEMO_PASSWORD } from './people';

@@ -4,7 +4,8 @@ import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
-import { connect, type Client } from '@stowgate/client';
+import type { Client } from '@stowgate/client';
+import { connect } from '@stowgate/client/live';
 import { AUTH_PROJECT_ID } from '@stowgate/dev/server/settings';
 import { freePort, LOOPBACK, loopbackUrl, startEmulators } from '@stowgate/dev/stack/emulators';
 import { startInstance } from '@stowgate/dev/stack/frameworkRuntime';

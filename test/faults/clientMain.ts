@@ -1,5 +1,6 @@
 // A client as a process of its own. It does the jobs that it is sent, and remembers nothing when it is killed.
-import { connect, createHttpBlobStore } from '@stowgate/client';
+import { createHttpBlobStore } from '@stowgate/client';
+import { connect } from '@stowgate/client/live';
 import { isRefusal } from '@stowgate/shared';
 
 import { engineFor, memorySink, memorySource, TEST_PLATFORM } from '../support/files';

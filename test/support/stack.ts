@@ -8,7 +8,8 @@ import path from 'node:path';
 
 import { http } from '@google-cloud/functions-framework';
 import { getTestServer } from '@google-cloud/functions-framework/testing';
-import { connect, type Client } from '@stowgate/client';
+import type { Client } from '@stowgate/client';
+import { connect } from '@stowgate/client/live';
 import { createDevParts } from '@stowgate/dev/server/devParts';
 import { freePort, LOOPBACK, loopbackUrl } from '@stowgate/dev/stack/emulators';
 import { FUNCTION_NAMES, startFront } from '@stowgate/dev/stack/front';

@@ -1,91 +1,40 @@
-import { calls, type ClientConfig, type Refusal } from '@stowgate/shared';
-import { deleteApp, initializeApp } from 'firebase/app';
-import { connectAuthEmulator, initializeAuth, inMemoryPersistence, type Persistence } from 'firebase/auth';
 import { connectFirestoreEmulator, getFirestore, setLogLevel, type Firestore } from 'firebase/firestore';
-import { getFunctions } from 'firebase/functions';
 
-import { createBareCall, type Call } from './calls';
-import { fetchClientConfig, requireSecureAddress } from './config';
-import { createConnectivity, type Connectivity } from './connectivity';
+import { connectForCalls, type CallClient, type ClientOptions } from './callClient';
 import { createLease } from './lease';
 import { createLiveData, type LiveData } from './liveData';
-import { createSession, type SessionControl } from './session';
 import { watchSession } from './sessionWatch';
 
-export interface ClientOptions {
-    /** The address of the `api` function. */
-    serverUrl: string;
-    /** Where the session's tokens outlive a restart. Without it they stay in memory. */
-    persistence?: Persistence;
-    /** `client.config` from an earlier run, which lets the client start with no network. */
-    knownConfig?: ClientConfig;
-}
-
-export interface Client extends LiveData {
-    config: ClientConfig;
-    call: Call;
-    session: SessionControl;
-    connectivity: Connectivity;
+/** Also reads Firestore, and hears at once that its session has ended. */
+export interface Client extends CallClient, LiveData {
     /** For the one document that a client writes itself, a PC's presence. */
     firestore: Firestore;
-    /** Asks the server for its settings as they are now, to keep as the next start's `knownConfig`. */
-    currentConfig(): Promise<ClientConfig>;
-    /** `reason` is what the sign-in screen then says. */
-    signOut(reason?: Refusal): Promise<void>;
-    close(): Promise<void>;
 }
 
-let appsOpen = 0;
-
 export async function connect(options: ClientOptions): Promise<Client> {
-    const serverUrl = options.serverUrl.replace(/\/+$/, '');
-    requireSecureAddress(serverUrl);
-    const currentConfig = (): Promise<ClientConfig> => fetchClientConfig(serverUrl);
-    const config = options.knownConfig ?? (await currentConfig());
-    for (const address of [config.blobsUrl, config.authUrl, config.firestoreUrl]) {
-        if (address) requireSecureAddress(address);
-    }
+    return goLive(await connectForCalls(options));
+}
 
-    // Firebase files stored tokens under the app's name, so a client that keeps them needs the same name each time.
-    const appName = options.persistence ? 'stowgate' : `stowgate-${(appsOpen += 1)}`;
-    const app = initializeApp({ projectId: config.projectId, apiKey: config.apiKey }, appName);
-    const auth = initializeAuth(app, { persistence: options.persistence ?? inMemoryPersistence });
-    if (config.authUrl) connectAuthEmulator(auth, config.authUrl, { disableWarnings: true });
+export function goLive(client: CallClient): Client {
+    const { config, session, connectivity } = client;
     // Lost connections and refused reads reach the user as refusals. The SDK's log would only repeat them.
     setLogLevel('silent');
-    const firestore = getFirestore(app);
+    const firestore = getFirestore(client.app);
     if (config.firestoreUrl) {
         const { hostname, port } = new URL(config.firestoreUrl);
         connectFirestoreEmulator(firestore, hostname, Number(port));
     }
-    await auth.authStateReady();
-
-    const connectivity = createConnectivity(currentConfig);
-    const session = createSession(auth, connectivity);
-    const bareCall = createBareCall(getFunctions(app), serverUrl, connectivity);
-    const call: Call = (name, input) =>
-        calls[name].access === 'public' ? bareCall(name, input) : session.authorized(() => bareCall(name, input));
-    const lease = createLease(call);
+    const lease = createLease(client.call);
     const live = createLiveData(firestore, lease, connectivity);
     const stopWatching = watchSession(session, live, lease, connectivity);
 
     return {
+        ...client,
         ...live,
-        config,
-        call,
-        session,
-        connectivity,
         firestore,
-        currentConfig,
-        async signOut(reason) {
-            // Signing out must work offline too: the tokens that could use the session are dropped either way.
-            if (connectivity.get()) await call('signOut', {}).catch(() => undefined);
-            await session.end(reason ?? null);
-        },
-        async close() {
+        close() {
             stopWatching();
-            connectivity.stop();
-            await deleteApp(app);
+            return client.close();
         },
     };
 }

@@ -1,7 +1,8 @@
-export * from './client';
+export * from './callClient';
+export type { Client } from './client';
 export * from './connectivity';
 export * from './files';
-export * from './liveData';
+export type * from './liveData';
 export * from './observable';
-export * from './presence';
+export * from './pcDownload';
 export * from './transfers';

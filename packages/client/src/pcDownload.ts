@@ -1,6 +1,6 @@
 import { isRefusal, Refusal } from '@stowgate/shared';
 
-import type { Client } from './client';
+import type { CallClient } from './callClient';
 import type { DownloadSink, RelayBlob, TransferControl, TransferEngine } from './transfers';
 import { locally } from './transfers/failures';
 
@@ -13,7 +13,7 @@ export interface PcFile {
 
 /** Each try has a temporary blob of its own, removed however the try ends, that holds only what the sink lacks. */
 export async function downloadFromPc(
-    client: Client,
+    client: CallClient,
     engine: TransferEngine,
     file: PcFile,
     sink: DownloadSink,

@@ -3,8 +3,6 @@ import { doc, serverTimestamp, updateDoc } from 'firebase/firestore';
 
 import type { Client } from './client';
 
-export * from './pcDownload';
-
 /** Firestore holds a write back while there is no network, so this may take as long as the outage. */
 export async function writePresence(client: Client, deviceId: string, online: boolean): Promise<void> {
     const write = (): Promise<void> =>

@@ -5,7 +5,8 @@ import { readdir, symlink, truncate } from 'node:fs/promises';
 import { createServer } from 'node:net';
 import path from 'node:path';
 
-import { downloadFromPc, writePresence } from '@stowgate/client';
+import { downloadFromPc } from '@stowgate/client';
+import { writePresence } from '@stowgate/client/live';
 import { newBlob } from '@stowgate/server/features/blobs/application/newBlob';
 import { sweepRelay } from '@stowgate/server/features/relay/application/sweepRelay';
 import {

@@ -1,4 +1,5 @@
-import { connect, type Client } from '@stowgate/client';
+import type { Client } from '@stowgate/client';
+import { connect } from '@stowgate/client/live';
 import { Refusal, sessionEndRefusal, type User } from '@stowgate/shared';
 
 import { readSettings, type SavedLogin } from './settings';

@@ -1,7 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
 import type { FileHandle } from 'node:fs/promises';
 
-import { createTransferEngine, type Client, type TransferEngine, type TransferPlatform } from '@stowgate/client';
+import { createTransferEngine, type CallClient, type TransferEngine, type TransferPlatform } from '@stowgate/client';
 import { createChunkBuffers, Refusal } from '@stowgate/shared';
 
 import { systemReason } from '../app/errors';
@@ -17,7 +17,7 @@ export const PC_PLATFORM: TransferPlatform = {
     buffers,
 };
 
-export function engineFor(client: Client): TransferEngine {
+export function engineFor(client: CallClient): TransferEngine {
     return createTransferEngine(client, PC_PLATFORM);
 }
 

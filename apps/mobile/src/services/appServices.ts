@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { connect, type Client } from '@stowgate/client';
+import type { Client } from '@stowgate/client';
+import { connect } from '@stowgate/client/live';
 import { clientConfigSchema, parseOrRefuse, type DeviceIdentity } from '@stowgate/shared';
 import { addNetworkStateListener } from 'expo-network';
 

@@ -9,7 +9,7 @@ import {
 } from '@stowgate/shared';
 import { z } from 'zod';
 
-import type { Client } from '../client';
+import type { CallClient } from '../callClient';
 import { createStallWatch } from './stallWatch';
 import type { TransferPlatform } from './types';
 
@@ -44,7 +44,7 @@ interface Reply {
 const resultSchema = z.object({ result: z.unknown() });
 
 /** A reply is judged by its body, since a portal may send any status and a background session shows none. */
-export function createBlobRequests(client: Client, platform: TransferPlatform): BlobRequests {
+export function createBlobRequests(client: CallClient, platform: TransferPlatform): BlobRequests {
     const { connectivity } = client;
     const watchRequest = createStallWatch(connectivity);
 

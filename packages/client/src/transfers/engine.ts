@@ -8,7 +8,7 @@ import {
     type DownloadPass,
 } from '@stowgate/shared';
 
-import type { Client } from '../client';
+import type { CallClient } from '../callClient';
 import { asRefusal, isPassing } from './failures';
 import { batchedCall, createLine, type Run } from './line';
 import { localContent } from './localContent';
@@ -22,7 +22,7 @@ import { createUploader } from './uploader';
 /** Enough to keep several full batches going. The rest wait, and so reserve no space and log no download yet. */
 const JOBS_AT_ONCE = 1_000;
 
-export function createTransferEngine(client: Client, platform: TransferPlatform): TransferEngine {
+export function createTransferEngine(client: CallClient, platform: TransferPlatform): TransferEngine {
     const line = createLine(client, platform);
     const inJobSlot = createSlots(JOBS_AT_ONCE);
     const send = createSender(line);

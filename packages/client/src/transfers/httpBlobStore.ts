@@ -27,7 +27,7 @@ import {
     type WantedRange,
 } from '@stowgate/shared';
 
-import type { Client } from '../client';
+import type { CallClient } from '../callClient';
 import { createBlobRequests } from './blobRequests';
 import type { TransferPlatform } from './types';
 
@@ -48,7 +48,7 @@ export interface HttpBlobStore extends BlobStore {
 
 const sentManySchema = resultsOf(nothing);
 
-export function createHttpBlobStore(client: Client, platform: TransferPlatform): HttpBlobStore {
+export function createHttpBlobStore(client: CallClient, platform: TransferPlatform): HttpBlobStore {
     const requests = createBlobRequests(client, platform);
 
     const store: HttpBlobStore = {

@@ -1,6 +1,6 @@
 import { acceptedResult, withRetries, type RefusedItem, type RetryPolicy } from '@stowgate/shared';
 
-import type { Client } from '../client';
+import type { CallClient } from '../callClient';
 import { createBatcher, type Batched } from './batcher';
 import { isPassing } from './failures';
 import { createHttpBlobStore, type HttpBlobStore } from './httpBlobStore';
@@ -14,7 +14,7 @@ const CALLS_AT_ONCE = 2;
 
 /** What all of an engine's jobs share. */
 export interface Line {
-    client: Client;
+    client: CallClient;
     platform: TransferPlatform;
     store: HttpBlobStore;
     /** For a request that carries bytes. */
@@ -33,7 +33,7 @@ export interface Run {
     report(bytesDone: number, bytesTotal: number): void;
 }
 
-export function createLine(client: Client, platform: TransferPlatform): Line {
+export function createLine(client: CallClient, platform: TransferPlatform): Line {
     const ahead = platform.chunksInFlight + 1;
     const retryPolicy = { isPassing, delaysMs: platform.retryDelaysMs };
     return {

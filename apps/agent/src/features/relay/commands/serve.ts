@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { writePresence, type Client, type Unsubscribe } from '@stowgate/client';
+import type { Client, Unsubscribe } from '@stowgate/client';
+import { writePresence } from '@stowgate/client/live';
 
 import { stayConnected } from '../../../services/stayConnected';
 import { printResult } from '../../../terminal/output';

@@ -1,4 +1,5 @@
-import { writePresence, type Client, type Unsubscribe } from '@stowgate/client';
+import type { Client, Unsubscribe } from '@stowgate/client';
+import { writePresence } from '@stowgate/client/live';
 import { HEARTBEAT_MS, Refusal, type PcSession } from '@stowgate/shared';
 
 const TICK_MS = 5_000;

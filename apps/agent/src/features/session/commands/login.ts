@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import os from 'node:os';
 
-import { connect } from '@stowgate/client';
+import { connectForCalls } from '@stowgate/client';
 import {
     advanceSignIn,
     loginSchema,
@@ -37,7 +37,7 @@ export async function login(options: LoginOptions): Promise<void> {
     const answers = openAnswers(options.passwordStdin);
     const earlier = await readSettings();
     const lastTyped = await completeWhereabouts(options, earlier?.lastTyped, answers);
-    const { call, config } = await connect({ serverUrl: lastTyped.server });
+    const { call, config } = await connectForCalls({ serverUrl: lastTyped.server });
     const credentials = parseOrRefuse(loginSchema, { ...lastTyped, password: await answers.ask(PASSWORD_QUESTION) });
 
     // Saved first, so that the PC that awaits approval is the same one at the next try.
