@@ -1,3 +1,4 @@
+import { secondsInDay } from 'date-fns/constants';
 import { onCall, onRequest, type HttpsFunction } from 'firebase-functions/https';
 import { onSchedule, type ScheduleFunction } from 'firebase-functions/scheduler';
 
@@ -45,7 +46,11 @@ export function createFunctions(makeParts: () => ServerParts): ServerFunctions {
     const links = once(() => linksEndpoint(parts()));
     const callable = once(() => onCall({ cors: parts().settings.allowedOrigins }, callRouter(parts(), handlers)));
     return {
-        api: onRequest(RUNTIME.api, (request, response) => callable()(request, response)),
+        api: onRequest(RUNTIME.api, (request, response) => {
+            // Otherwise a browser asks leave again before nearly every call, which doubles its round trips.
+            if (request.method === 'OPTIONS') response.set('access-control-max-age', String(secondsInDay));
+            return callable()(request, response);
+        }),
         blobs: onRequest(RUNTIME.blobs, (request, response) => void blobs()(request, response)),
         links: onRequest(RUNTIME.links, (request, response) => void links()(request, response)),
         sweep: onSchedule(RUNTIME.sweep, () => sweep(parts())),

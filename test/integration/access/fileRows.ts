@@ -59,6 +59,19 @@ function rowsIn(about: string, rootOf: (office: Office) => string, uploaders: Ac
             }),
             { allowed: downloaders, creates: true, inertIds: ['items.0.downloadId'] },
         ),
+        row(
+            'findNames',
+            async (office, rootId) => ({ rootId, folderId: rootId, names: [(await aFile(office, rootId)).name] }),
+            { allowed: downloaders, inertIds: ['folderId'] },
+        ),
+        row(
+            'listFolders',
+            async (office, rootId) => {
+                const start = { sortKey: '', id: (await aFile(office, rootId)).fileId };
+                return { rootId, folderIds: [rootId], after: { folder: start, file: start } };
+            },
+            { allowed: downloaders, inertIds: ['folderIds.0', 'after.folder.id', 'after.file.id'] },
+        ),
         row('createFolder', folderForm, { creates: true, inertIds: ['requestId'] }),
         row('ensureFolders', ({ newName }, parentId) => ({ items: [{ parentId, name: newName() }] })),
         row('renameEntry', async (office, root) => ({ ...(await aFolder(office, root)), name: office.newName() })),
@@ -103,6 +116,14 @@ export const FILE_ROWS: CallRow[] = [
         allowed: SIGNED_IN,
         input: async (office) => ({ after: (await staged(office, office.sharedId)).uploadId }),
         inertIds: ['after'],
+    },
+    {
+        name: 'followPath',
+        allowed: ['owner', 'groupMember', 'guest'],
+        async input(office) {
+            const { name } = await aFile(office, office.sharedId);
+            return { path: `/Shared/${office.name}/${name}`.toLowerCase() };
+        },
     },
     { name: 'searchEntries', allowed: SIGNED_IN, input: ({ name }) => ({ query: name }) },
     { name: 'revokeLink', allowed: ['owner', 'admin'], input: aLink },

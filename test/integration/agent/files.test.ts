@@ -1,8 +1,8 @@
-import { randomBytes } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { readdir, rm, symlink, truncate, utimes, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { BLOB_HEADERS, CHUNK_BYTES } from '@stowgate/shared';
+import { BLOB_HEADERS, CHUNK_BYTES, nameFields } from '@stowgate/shared';
 import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
 
 import { signedInPc, stopAgents, succeeding } from '../../support/agent';
@@ -59,6 +59,13 @@ function watchChunks(method, lostFrom = Infinity) {
         return index >= lostFrom ? { kind: 'dropRequest' } : undefined;
     };
     return indexes;
+}
+
+/** Notes the names of the calls from now on. */
+function watchCalls() {
+    const names = [];
+    stack.front.mishapFor = ({ url }) => void names.push(path.basename(url));
+    return names;
 }
 
 test('put, ls, link and rm work in a shared folder, and a clash keeps both', async () => {
@@ -194,14 +201,55 @@ test('a backup keeps versions, never deletes, loses no awkward name, and goes on
     });
 });
 
-test('backup --watch sends what changes', async () => {
+test('backup --watch sends what changes, and all of a changed folder that the server has lost', async () => {
     await pc.write({ 'live/a.txt': 'a' });
     const watching = pc.start(['backup', 'live', '/My Box/Live', '--watch']);
     await watching.prints('Sent 1 file (1 B)');
+    const calls = watchCalls();
     await pc.write({ 'live/new/deep/b.txt': 'bb' });
     await watching.prints('Sent 1 file (2 B)');
+    await pc.write({ 'live/new/deep/b.txt': 'bbb' });
+    await watching.prints('Sent 1 file (3 B)');
+    expect(calls).toContain('findNames');
+
+    await pc.write({ 'live/A.txt': 'AAAA' });
+    await watching.prints('Sent 1 file (4 B)');
+    expect(await namesIn('/My Box/Live')).toEqual(['new', 'A (2).txt', 'a.txt']);
+
+    await ok('rm', '/My Box/Live/new');
+    await pc.write({ 'live/new/c.txt': 'cc' });
+    await watching.prints('Sent 2 files (5 B)');
     expect((await watching.stop('SIGINT')).code).toBe(0);
     expect(await namesIn('/My Box/Live/new/deep')).toEqual(['b.txt']);
+});
+
+test('put lists its target only to find numbered copies', async () => {
+    await pc.write({ 'v1/memo.txt': 'one', 'v2/memo.txt': 'two', 'v3/memo.txt': 'three', 'v1/other.txt': 'x' });
+    await ok('put', 'v1/other.txt', '/My Box/Memos');
+    const calls = watchCalls();
+    for (const version of ['v1', 'v1', 'v2']) await ok('put', `${version}/memo.txt`, '/My Box/Memos');
+    expect(calls).not.toContain('listFolders');
+    for (const version of ['v3', 'v3', 'v2']) await ok('put', `${version}/memo.txt`, '/My Box/Memos');
+    expect(await namesIn('/My Box/Memos')).toEqual(['memo (2).txt', 'memo (3).txt', 'memo.txt', 'other.txt']);
+});
+
+test('a listing of several pages gives each name once, also where names sort alike, and nothing from Trash', async () => {
+    await pc.write({ 'long/gone/a.txt': 'x', 'long/kept/': '', 'long/seed': 'x' });
+    await ok('put', 'long', '/My Box');
+    await ok('rm', '/My Box/long/gone');
+    const { reached } = await ann.call('followPath', { path: '/My Box/long/seed' });
+    const seed = (await stack.db.files.doc(reached.id).get()).data();
+    const names = Array.from({ length: 670 }, (_, number) => ['e', 'é', 'è'].map((letter) => letter + number)).flat();
+    const batch = stack.db.firestore.batch();
+    for (const name of names) {
+        const id = randomUUID();
+        batch.create(stack.db.files.doc(id), { ...seed, ...nameFields(name), id });
+    }
+    await batch.commit();
+
+    const [first, ...rest] = await namesIn('/My Box/long');
+    expect([first, rest.toSorted()]).toEqual(['kept', [...names, 'seed'].toSorted()]);
+    expect((await run(['ls', '/My Box/long/gone/a.txt'])).stderr).toContain('There is no file or folder');
 });
 
 test('get overwrites a different file only when asked, and never follows a link out of its target', async () => {

@@ -74,3 +74,10 @@ test('a client learns why its session ended', async () => {
     await stack.db.sessions.doc(sessionId).update({ endedBy: 'locked' });
     await vi.waitFor(() => expect(bob.client.session.get()).toMatchObject({ reason: { code: 'locked' } }), 20_000);
 });
+
+test('a browser may remember its leave to call', async () => {
+    const headers = { origin: stack.appUrl, 'access-control-request-method': 'POST' };
+    const answer = await fetch(`${stack.serverUrl}/searchEntries`, { method: 'OPTIONS', headers });
+    expect(answer.headers.get('access-control-allow-origin')).toBe(stack.appUrl);
+    expect(answer.headers.get('access-control-max-age')).toBe('86400');
+});

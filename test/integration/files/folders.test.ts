@@ -256,6 +256,20 @@ describe('Trash', () => {
         },
     );
 
+    test('a wide tree in a My Box gives back its own space, and not that of what was deleted before', async () => {
+        const tree = folderRef(await top('Wide'));
+        const make = createFolderMaker(ann);
+        const { usedBytes } = await ann.stored();
+        const [first] = await Promise.all(
+            Array.from({ length: 40 }, async (_file, index) => put(await make(tree.id, [`${index}`]), 'a.bin')),
+        );
+        await trashEntries(ann, [fileRef(first), folderRef(await make(tree.id, ['1']))]);
+        await trashEntries(ann, [tree]);
+        expect((await ann.stored()).usedBytes).toBe(usedBytes);
+        await restoreEntries(ann, [tree]);
+        expect((await ann.stored()).usedBytes).toBe(usedBytes + 380);
+    });
+
     test('emptying Trash spares what is live or was deleted later, and leaves nothing else behind', async () => {
         const own = await newCompany(stack);
         const { admin } = own;

@@ -1,6 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
-import { findByName, restoreEntries, trashEntries, versionsQuery } from '@stowgate/client';
+import { restoreEntries, trashEntries, versionsQuery } from '@stowgate/client';
 import { inGroupsOf } from '@stowgate/shared';
 import { afterAll, afterEach, describe, expect, test } from 'vitest';
 
@@ -38,8 +38,8 @@ describe('names', () => {
         const first = await upload(ann, ann.myBoxId, 'Mu\u0308hle.txt', text('first'));
         const second = await upload(ann, ann.myBoxId, 'M\u00fchle.txt', text('second'));
         expect([first.name, second.name]).toEqual(['M\u00fchle.txt', 'M\u00fchle (2).txt']);
-        const { file } = await findByName(ann.client, { id: ann.myBoxId, rootId: ann.myBoxId }, 'mu\u0308hle.TXT');
-        expect(String(await download(ann, file.id))).toBe('first');
+        const { reached } = await ann.call('followPath', { path: '/My Box/mu\u0308hle.TXT' });
+        expect(String(await download(ann, reached.id))).toBe('first');
     });
 
     test('names clash without regard to case, and with folders, which are never replaced', async () => {

@@ -22,3 +22,8 @@ export async function* documentsOf<Stored extends object>(
 ): AsyncIterable<Stored> {
     for await (const { docs } of pagesOf(query, transaction)) yield* docs.map((document) => document.data());
 }
+
+/** Billed as one read for each thousand. */
+export async function countMatches<Stored extends object>(query: Query<Stored, Stored>): Promise<number> {
+    return (await query.count().get()).data().count;
+}

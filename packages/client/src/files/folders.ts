@@ -1,17 +1,8 @@
-import {
-    acceptedResult,
-    MAX_BATCH_ITEMS,
-    nameKeyOf,
-    requireFolderDepth,
-    type CallRequest,
-    type Folder,
-    type StoredFile,
-} from '@stowgate/shared';
+import { acceptedResult, MAX_BATCH_ITEMS, nameKeyOf, requireFolderDepth, type CallRequest } from '@stowgate/shared';
 import DataLoader from 'dataloader';
 import pLimit from 'p-limit';
 
 import type { Client } from '../client';
-import { filesQuery, subfoldersQuery, type FolderAddress } from './queries';
 
 type WantedFolder = CallRequest<'ensureFolders'>['items'][number];
 
@@ -34,19 +25,4 @@ export function createFolderMaker({ call }: Pick<Client, 'call'>): FolderMaker {
         for (const name of names) ({ folderId } = acceptedResult(await folders.load({ parentId: folderId, name })));
         return folderId;
     };
-}
-
-/** What bears a name in a folder, without regard to case. */
-export async function findByName(
-    { readQuery }: Pick<Client, 'readQuery'>,
-    parent: FolderAddress,
-    name: string,
-): Promise<{ kind: 'folder'; folder: Folder } | { kind: 'file'; file: StoredFile } | null> {
-    const named: ['nameKey', '==', string] = ['nameKey', '==', nameKeyOf(name)];
-    const [[folder], [file]] = await Promise.all([
-        readQuery({ collection: 'folders', where: [...subfoldersQuery(parent).where, named] }),
-        readQuery({ collection: 'files', where: [...filesQuery(parent).where, named] }),
-    ]);
-    if (folder) return { kind: 'folder', folder };
-    return file ? { kind: 'file', file } : null;
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { defineCall, digestSchema, idSchema, momentSchema, nothing } from '../core';
 import { batchOf, resultsOf } from './batches';
 import { entryRefSchema, fileSchema, folderSchema, rightSchema } from './documents';
+import { listingCalls } from './listings';
 import { entryNameSchema } from './names';
 import { unfinishedUploadSchema, uploadedSchema, uploadRequestSchema } from './uploads';
 
@@ -30,6 +31,8 @@ const searchHitSchema = z.discriminatedUnion('kind', [
 export type SearchHit = z.output<typeof searchHitSchema>;
 
 export const fileCalls = {
+    ...listingCalls,
+
     /** Reserves space and records the blob. The client chooses `uploadId`, so asking again resumes. */
     requestUpload: defineCall(
         'member',

@@ -91,6 +91,8 @@ const trashJobSchema = z.object({
     id: idSchema,
     companyId: idSchema,
     rootId: idSchema,
+    /** Whose My Box it is in. Every file there is charged to them. */
+    ownerUserId: idSchema.nullable().default(null),
     /** `release` gives the space back, `settled` waits in Trash, and `purge` deletes the tree for good. */
     stage: z.enum(['release', 'settled', 'purge']),
     /** The folder has been deleted for good, so `purge` follows `release`. */

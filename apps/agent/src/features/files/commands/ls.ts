@@ -1,4 +1,4 @@
-import type { Client } from '@stowgate/client';
+import type { CallClient } from '@stowgate/client';
 import { formatDateTime, formatSize } from '@stowgate/shared';
 
 import { connectSignedIn } from '../../../services/connection';
@@ -28,9 +28,9 @@ export async function ls(remotePath: string, options: { json?: boolean }): Promi
     }
 }
 
-async function linesAt(client: Client, remotePath: string): Promise<Line[]> {
+async function linesAt(client: CallClient, remotePath: string): Promise<Line[]> {
     const place = await findPlace(client, remotePath);
     if (place.kind === 'signpost') return place.names.map((name) => ({ name, kind: 'folder', sizeBytes: 0 }));
-    const items = place.kind === 'file' ? [place] : await createFolderReader(client, place.rootId)(place.id);
+    const items = place.kind === 'file' ? [place] : await createFolderReader(client, place.rootId).list(place.id);
     return items.map((item) => ({ sizeBytes: 0, ...item }));
 }

@@ -13,6 +13,11 @@ export function localNames<Entry extends { name: string }>(entries: Entry[], pla
     return distinctNames(entries, { wanted, claim: (entry) => Number(wanted(entry) === entry.name) });
 }
 
+/** The nearest name that the server allows. */
+export function wantedRemoteName({ name }: NamedEntry): string {
+    return name.normalize('NFC').replace(/^\s+$|\p{Cc}/gu, '_');
+}
+
 /**
  * Names for one folder's entries on the server, which ignores case, chosen so that each entry gets the same one at
  * every run. With `matchCase`, an entry never takes the place of one that is spelt differently.
@@ -23,13 +28,12 @@ export function remoteNames<Entry extends NamedEntry>(
     matchCase: boolean,
 ): [Entry, string][] {
     const holders = new Map(present.map((entry) => [nameKeyOf(entry.name), entry]));
-    const wanted = ({ name }: Entry): string => name.normalize('NFC').replace(/^\s+$|\p{Cc}/gu, '_');
     return distinctNames(
         entries.toSorted((a, b) => (a.name < b.name ? -1 : Number(a.name > b.name))),
         {
-            wanted,
+            wanted: wantedRemoteName,
             claim(entry) {
-                const name = wanted(entry);
+                const name = wantedRemoteName(entry);
                 return 2 * Number(holders.get(nameKeyOf(name))?.name === name) + Number(name === entry.name);
             },
             isBlocked(entry, name) {

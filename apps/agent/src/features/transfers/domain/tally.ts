@@ -4,8 +4,8 @@ export interface Tally {
     moved: number;
     movedBytes: number;
     unchanged: number;
-    /** A line for each: the path, and why. */
-    failures: string[];
+    /** `label` is a local path. */
+    failures: { label: string; reason: string }[];
 }
 
 export function emptyTally(): Tally {

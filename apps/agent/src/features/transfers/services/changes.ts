@@ -6,13 +6,7 @@ import { watch as watchEachEntry } from 'chokidar';
 import { explain } from '../../../app/errors';
 import { printNote } from '../../../terminal/output';
 
-interface Changes {
-    /** Forgets the changes so far, and gives a test for the paths on the way to them or beneath them. Null for none. */
-    take(): ((localPath: string) => boolean) | null;
-}
-
-export async function watchChanges(root: string): Promise<Changes> {
-    let changed = new Set<string>();
+export async function watchChanges(root: string, onChange: (localPath: string) => void): Promise<void> {
     let warned = false;
 
     function warn(error: unknown): void {
@@ -24,27 +18,12 @@ export async function watchChanges(root: string): Promise<Changes> {
     if (process.platform === 'linux') {
         const options = { ignoreInitial: true, followSymlinks: false, ignorePermissionErrors: true, atomic: false };
         const watcher = watchEachEntry(root, options).on('error', warn);
-        watcher.on('all', (_event, localPath) => changed.add(localPath));
+        watcher.on('all', (_event, localPath) => onChange(localPath));
         await new Promise<void>((ready) => watcher.once('ready', ready));
     } else {
         const watcher = watchNatively(root, { recursive: true }, (_event, name) =>
-            changed.add(path.join(root, name ?? '')),
+            onChange(path.join(root, name ?? '')),
         );
         watcher.on('error', warn);
     }
-
-    return {
-        take() {
-            if (changed.size === 0) return null;
-            const taken = changed;
-            changed = new Set();
-            const onTheWay = new Set([...taken].flatMap(withAncestors));
-            return (localPath) => onTheWay.has(localPath) || withAncestors(localPath).some((above) => taken.has(above));
-        },
-    };
-}
-
-function withAncestors(localPath: string): string[] {
-    const parent = path.dirname(localPath);
-    return parent === localPath ? [localPath] : [localPath, ...withAncestors(parent)];
 }

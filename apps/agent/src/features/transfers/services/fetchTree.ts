@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { lstat, mkdir, readdir } from 'node:fs/promises';
 import path from 'node:path';
 
-import type { Client } from '@stowgate/client';
+import type { CallClient } from '@stowgate/client';
 import { Refusal } from '@stowgate/shared';
 
 import { hasErrorCode, nullIfMissing } from '../../../app/errors';
@@ -13,7 +13,7 @@ import { localNames } from '../domain/names';
 import type { Tally } from '../domain/tally';
 import { alreadyExists, fileSink, isPartialName } from './fileSink';
 import { localChecksum } from './localFiles';
-import { runTreeJob } from './treeJob';
+import { runTreeJob, type FileWork } from './treeJob';
 
 interface Subfolder {
     /** Its local path. */
@@ -22,13 +22,13 @@ interface Subfolder {
 }
 
 export function fetchTree(
-    client: Client,
+    client: CallClient,
     top: RemoteItem & { rootId: string },
     localFolder: string,
     overwrite: boolean,
 ): Promise<Tally> {
     const engine = engineFor(client);
-    const readFolder = createFolderReader(client, top.rootId);
+    const reader = createFolderReader(client, top.rootId);
 
     return runTreeJob(async (job) => {
         async function fetchFile(file: RemoteFile, target: string, partials: string[]): Promise<void> {
@@ -48,12 +48,14 @@ export function fetchTree(
         async function fetchItems(items: RemoteItem[], folder: string): Promise<Subfolder[]> {
             const partials = (await readdir(folder)).filter(isPartialName);
             const subfolders: Subfolder[] = [];
+            const files: FileWork[] = [];
             for (const [item, name] of localNames(items, process.platform)) {
                 const target = path.join(folder, name);
                 if (name !== item.name) printNote(`"${item.name}" is saved as ${target}`);
                 if (item.kind === 'folder') subfolders.push({ label: target, id: item.id });
-                else await job.startFile(target, () => fetchFile(item, target, partials));
+                else files.push({ label: target, work: () => fetchFile(item, target, partials) });
             }
+            await job.startFiles(files);
             return subfolders;
         }
 
@@ -61,7 +63,7 @@ export function fetchTree(
             throw hasErrorCode(error, 'EEXIST') ? new Refusal('invalid', `${localFolder} is not a folder`) : error;
         });
         await job.walk(await fetchItems([top], localFolder), async ({ label, id }) => {
-            const [items] = await Promise.all([readFolder(id), makeRealFolder(label)]);
+            const [items] = await Promise.all([reader.list(id), makeRealFolder(label)]);
             return fetchItems(items, label);
         });
     });

@@ -1,7 +1,7 @@
 import type { Stats } from 'node:fs';
 import { stat } from 'node:fs/promises';
 
-import type { Client } from '@stowgate/client';
+import type { CallClient } from '@stowgate/client';
 import { isRefusal, nameKeyOf, numberedName, requireFileSize } from '@stowgate/shared';
 
 import { engineFor } from '../../../services/engine';
@@ -23,7 +23,7 @@ interface Destination {
 
 /** Gives the function that sends one file, unless the server already has it. */
 export function createFileSender(
-    client: Client,
+    client: CallClient,
     job: TreeJob,
     mode: SendMode,
     chooseUploadId: UploadIdChooser,

@@ -22,7 +22,7 @@ export async function namedEntry(typed: string): Promise<LocalEntry> {
 }
 
 /** Leaves out links, special files, and the agent's own settings, whose tokens would let a reader sign in. */
-export async function entriesIn(folder: string): Promise<LocalEntry[]> {
+export async function entriesIn(folder: string, { quietly = false } = {}): Promise<LocalEntry[]> {
     const [entries, settingsDir] = await Promise.all([
         readdir(folder, { withFileTypes: true }),
         realpath(SETTINGS_DIR),
@@ -33,6 +33,7 @@ export async function entriesIn(folder: string): Promise<LocalEntry[]> {
         if (localPath === settingsDir) return [];
         if (entry.isFile() || entry.isDirectory())
             return [{ name, kind: entry.isFile() ? 'file' : 'folder', localPath }];
+        if (quietly) return [];
         printNote(`Skipped ${localPath}: it is ${entry.isSymbolicLink() ? 'a symbolic link' : 'a special file'}`);
         return [];
     });

@@ -1,20 +1,21 @@
-import { createFolderMaker, type Client, type FolderMaker } from '@stowgate/client';
-import { nameKeyOf, Refusal } from '@stowgate/shared';
+import { createFolderMaker, type CallClient, type FolderMaker } from '@stowgate/client';
+import { nameKeyOf, outsideAnyRoot, Refusal } from '@stowgate/shared';
 
 import { printNote } from '../../../terminal/output';
 import { createFolderReader, type RemoteItem } from '../../files/services/folderReader';
-import { followPath, outsideAnyRoot } from '../../files/services/remotePaths';
 import { remoteNames } from '../domain/names';
+import type { Scope } from '../domain/scope';
 import type { Tally } from '../domain/tally';
 import { createFileSender, type SendMode } from './fileSender';
 import { entriesIn, type LocalEntry } from './localEntries';
-import { runTreeJob } from './treeJob';
+import { itemsBearingOn } from './presentItems';
+import { runTreeJob, type FileWork } from './treeJob';
 import { createUploadIdChooser } from './uploadIds';
 
 export interface SendOptions {
     mode: SendMode;
-    /** Narrows the walk to the local paths that it accepts. */
-    includes?: (localPath: string) => boolean;
+    /** Narrows the walk, except in a folder that the server turns out to lack. */
+    scope?: Scope;
     signal?: AbortSignal;
 }
 
@@ -27,31 +28,67 @@ interface Subfolder {
     id: string | undefined;
 }
 
+/** A local folder beside its remote one. */
+interface Comparison {
+    folderId: string;
+    entries: LocalEntry[];
+    /** Those of the entries that are looked at. */
+    sent: LocalEntry[];
+    items: RemoteItem[];
+}
+
 export async function sendTree(
-    client: Client,
+    client: CallClient,
     top: LocalEntry[],
     remoteFolder: string,
-    { mode, includes = () => true, signal }: SendOptions,
+    { mode, scope, signal }: SendOptions,
 ): Promise<Tally> {
     const makeFolder = createFolderMaker(client);
     const [target, chooseUploadId] = await Promise.all([
         openTarget(client, remoteFolder, makeFolder),
         createUploadIdChooser(client),
     ]);
-    const readFolder = createFolderReader(client, target.rootId);
+    const reader = createFolderReader(client, target.rootId);
+
+    async function compareByName(folderId: string, entries: LocalEntry[]): Promise<Comparison> {
+        const sent = entries.filter(({ localPath }) => scope?.reaches(localPath) ?? true);
+        return { folderId, entries, sent, items: await itemsBearingOn(reader, { folderId, mode, entries, sent }) };
+    }
+
+    async function compareTop(): Promise<Comparison> {
+        if (!target.isNew && (scope || mode !== 'backup')) return compareByName(target.id, top);
+        return {
+            folderId: target.id,
+            entries: top,
+            sent: top,
+            items: target.isNew ? [] : await reader.list(target.id),
+        };
+    }
+
+    async function compare({ label, parentId, name, id }: Subfolder): Promise<Comparison> {
+        if (id && scope && !scope.covers(label)) return compareByName(id, await entriesIn(label));
+        const [entries, folderId, items] = await Promise.all([
+            entriesIn(label),
+            id ?? makeFolder(parentId, [name]),
+            id ? reader.list(id) : [],
+        ]);
+        return { folderId, entries, sent: entries, items };
+    }
 
     return runTreeJob(async (job) => {
         const sendFile = createFileSender(client, job, mode, chooseUploadId);
 
-        async function sendEntries(entries: LocalEntry[], folderId: string, items: RemoteItem[]): Promise<Subfolder[]> {
+        async function sendEntries({ folderId, entries, sent, items }: Comparison): Promise<Subfolder[]> {
             const byKey = <Item extends RemoteItem>(some: Item[]): Map<string, Item> =>
                 new Map(some.map((item) => [nameKeyOf(item.name), item]));
             const present = byKey(items.filter((item) => item.kind === 'file'));
             const folders = byKey(items.filter((item) => item.kind === 'folder'));
 
+            const sentPaths = new Set(sent.map(({ localPath }) => localPath));
             const subfolders: Subfolder[] = [];
+            const files: FileWork[] = [];
             for (const [{ localPath, ...entry }, name] of remoteNames(entries, items, mode === 'backup')) {
-                if (!includes(localPath)) continue;
+                if (!sentPaths.has(localPath)) continue;
                 const key = nameKeyOf(name);
                 if (name !== entry.name.normalize('NFC') && !present.has(key) && !folders.has(key)) {
                     printNote(`${localPath} is stored as "${name}", because its own name is taken or not allowed`);
@@ -59,30 +96,23 @@ export async function sendTree(
                 if (entry.kind === 'folder') {
                     subfolders.push({ label: localPath, parentId: folderId, name, id: folders.get(key)?.id });
                 } else {
-                    await job.startFile(localPath, () => sendFile(localPath, { folderId, name, present }));
+                    files.push({ label: localPath, work: () => sendFile(localPath, { folderId, name, present }) });
                 }
             }
+            await job.startFiles(files);
             return subfolders;
         }
 
-        const below = await sendEntries(top, target.id, target.isNew ? [] : await readFolder(target.id));
-        await job.walk(below, async ({ label, parentId, name, id }) => {
-            const [entries, folderId, items] = await Promise.all([
-                entriesIn(label),
-                id ?? makeFolder(parentId, [name]),
-                id ? readFolder(id) : [],
-            ]);
-            return sendEntries(entries, folderId, items);
-        });
+        await job.walk(await sendEntries(await compareTop()), (folder) => compare(folder).then(sendEntries));
     }, signal);
 }
 
 async function openTarget(
-    client: Client,
+    client: CallClient,
     remoteFolder: string,
     makeFolder: FolderMaker,
 ): Promise<{ id: string; rootId: string; isNew: boolean }> {
-    const { reached, missing } = await followPath(client, remoteFolder);
+    const { reached, missing } = await client.call('followPath', { path: remoteFolder });
     if (reached.kind === 'signpost') throw outsideAnyRoot();
     if (reached.kind === 'file') throw new Refusal('invalid', `"${reached.name}" is a file, not a folder`);
     const { id, rootId } = reached;

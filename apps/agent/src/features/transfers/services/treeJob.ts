@@ -13,12 +13,20 @@ const FILES_AT_ONCE = 4 * MAX_BATCH_ITEMS;
 /** Every other file would meet these too. */
 const GENERAL_FAULTS: RefusalCode[] = [...PASSING_FAULTS, 'signed_out', 'locked', 'account_ended', 'device_denied'];
 
+export interface FileWork {
+    label: string;
+    work: () => Promise<void>;
+}
+
 /** In all of these a failure is put down to `label`, and the job goes on. */
 export interface TreeJob {
     /** Visits many folders at a time, so that their calls and queries can be shared. `visit` gives the subfolders. */
     walk<Folder extends { label: string }>(top: Folder[], visit: (folder: Folder) => Promise<Folder[]>): Promise<void>;
-    /** Resolves once `work` has started, which holds the walk back while enough files are under way. */
-    startFile(label: string, work: () => Promise<void>): Promise<void>;
+    /**
+     * Resolves once one folder's files have all started, which holds the walk back while enough are under way. They
+     * start together, because the server checks every folder that a batch touches.
+     */
+    startFiles(files: FileWork[]): Promise<void>;
     move<Result>(
         name: string,
         sizeBytes: number,
@@ -31,6 +39,7 @@ export async function runTreeJob(plan: (job: TreeJob) => Promise<void>, stopped?
     const tally = emptyTally();
     const progress = startProgress();
     const inTurn = pLimit(FILES_AT_ONCE);
+    const folderByFolder = pLimit(1);
     const underWay = new Set<Promise<unknown>>();
 
     return withOwnStop(stopped, async (own) => {
@@ -41,10 +50,19 @@ export async function runTreeJob(plan: (job: TreeJob) => Promise<void>, stopped?
                 return signal.aborted ? undefined : await work();
             } catch (error) {
                 if (isRefusal(error, ...GENERAL_FAULTS)) own.abort(error);
-                else tally.failures.push(`${label}: ${reasonOf(error)}`);
+                else tally.failures.push({ label, reason: reasonOf(error) });
                 return undefined;
             }
         }
+
+        const startFile = ({ label, work }: FileWork): Promise<void> =>
+            new Promise((started) => {
+                const running: Promise<unknown> = inTurn(() => {
+                    started();
+                    return attempt(label, work);
+                }).then(() => underWay.delete(running));
+                underWay.add(running);
+            });
 
         await plan({
             async walk(top, visit) {
@@ -55,13 +73,9 @@ export async function runTreeJob(plan: (job: TreeJob) => Promise<void>, stopped?
                     waiting = waiting.slice(wave.length).concat(...below.map((folders) => folders ?? []));
                 }
             },
-            startFile: (label, work) =>
-                new Promise((started) => {
-                    const running: Promise<unknown> = inTurn(() => {
-                        started();
-                        return attempt(label, work);
-                    }).then(() => underWay.delete(running));
-                    underWay.add(running);
+            startFiles: (files) =>
+                folderByFolder(async () => {
+                    for (const file of files) await startFile(file);
                 }),
             async move(name, sizeBytes, transfer) {
                 const { report, end } = progress.add(name, sizeBytes);

@@ -1,7 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 import type { Stats } from 'node:fs';
 
-import type { Client } from '@stowgate/client';
+import type { CallClient } from '@stowgate/client';
 
 import { readSettings } from '../../../services/settings';
 
@@ -13,7 +13,7 @@ export type UploadIdChooser = (localPath: string, stats: Stats, destination: obj
  * An id has three parts: which file goes where, the state of that file, and chance. So the server's list of unfinished
  * uploads is all that a resume needs, and nothing on this PC has to survive a kill.
  */
-export async function createUploadIdChooser(client: Client): Promise<UploadIdChooser> {
+export async function createUploadIdChooser(client: CallClient): Promise<UploadIdChooser> {
     const [settings, uploadIds] = await Promise.all([readSettings(), unfinishedUploadIds(client)]);
     const unfinished = new Map(uploadIds.map((uploadId) => [digitsOf(uploadId).slice(0, 2 * PART_BYTES), uploadId]));
 
@@ -28,7 +28,7 @@ export async function createUploadIdChooser(client: Client): Promise<UploadIdCho
     };
 }
 
-async function unfinishedUploadIds(client: Client, after?: string): Promise<string[]> {
+async function unfinishedUploadIds(client: CallClient, after?: string): Promise<string[]> {
     const { uploads, more } = await client.call('listUploads', { after });
     const ids = uploads.map(({ uploadId }) => uploadId);
     return more ? ids.concat(await unfinishedUploadIds(client, ids.at(-1))) : ids;

@@ -3,6 +3,9 @@ import { cancelUpload } from '../application/cancelUpload';
 import { completeUpload } from '../application/completeUpload';
 import { createFolder, ensureFolders } from '../application/createFolders';
 import { emptyTrash } from '../application/emptyTrash';
+import { findNames } from '../application/findNames';
+import { followPath } from '../application/followPath';
+import { listFolders } from '../application/listFolders';
 import { listUploads } from '../application/listUploads';
 import { moveEntries } from '../application/moveEntries';
 import { purgeEntries } from '../application/purgeEntries';
@@ -20,6 +23,9 @@ export const fileHandlers = {
     createFolder,
     ensureFolders,
     emptyTrash,
+    findNames,
+    followPath,
+    listFolders,
     listUploads,
     moveEntries,
     purgeEntries,

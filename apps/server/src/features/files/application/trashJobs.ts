@@ -1,12 +1,18 @@
-import { inGroupsOf, MAX_BATCH_ITEMS, type Folder, type TrashJob } from '@stowgate/shared';
-import { FieldPath, type Query } from 'firebase-admin/firestore';
+import {
+    inGroupsOf,
+    MAX_BATCH_ITEMS,
+    MAX_IN_VALUES,
+    type FileContent,
+    type Folder,
+    type TrashJob,
+} from '@stowgate/shared';
+import { AggregateField, FieldPath, type Query } from 'firebase-admin/firestore';
 import pLimit from 'p-limit';
 
 import type { Database } from '../../../infrastructure/database';
 import { workUntil, type Deadline } from '../domain/deadline';
 import { isFile, type Entry } from '../domain/entry';
 import { commitChange, type Change } from '../infrastructure/change';
-import { MAX_IN_VALUES } from '../infrastructure/reading';
 import { releaseName } from './nameClaims';
 import { purgeFiles, PURGES_A_COMMIT } from './purgeFiles';
 import { entriesIn } from './standing';
@@ -18,9 +24,11 @@ const QUERIES_A_COMMIT = 10;
 const JOBS_AT_ONCE = 8;
 
 type Visit = TrashJob['pending'][number];
+type Charge = Pick<FileContent, 'uploadedBy' | 'sizeBytes'>;
 
-export function newTrashJob({ id, companyId, rootId }: Folder): TrashJob {
-    return { id, companyId, rootId, stage: 'release', doomed: false, pending: visitsTo([id]), releasedBytes: {} };
+export function newTrashJob({ id, companyId, rootId, ownerUserId }: Folder): TrashJob {
+    const pending = visitsTo([id]);
+    return { id, companyId, rootId, ownerUserId, stage: 'release', doomed: false, pending, releasedBytes: {} };
 }
 
 /** Works on the unfinished jobs of one root, or of all. Gives whether none is left. */
@@ -60,7 +68,7 @@ async function advance(change: Change, deadline: Deadline, jobId: string): Promi
     const ref = change.db.trashJobs.doc(jobId);
     const job = await change.get(ref);
     if (!job || job.stage === 'settled') return true;
-    const { entries, pending } = await walk(change, deadline, job.pending, ENTRIES_A_COMMIT[job.stage]);
+    const { entries, unread, pending } = await walk(change, deadline, job, ENTRIES_A_COMMIT[job.stage]);
     const walkedAll = pending.length === 0;
 
     if (job.stage === 'purge') {
@@ -69,7 +77,8 @@ async function advance(change: Change, deadline: Deadline, jobId: string): Promi
         else change.update(ref, { pending });
         return walkedAll;
     }
-    change.update(ref, { pending, releasedBytes: release(change, entries, job.releasedBytes) });
+    const charges = [...entries.filter(isFile), ...(await sumsOf(change.db, job, unread))];
+    change.update(ref, { pending, releasedBytes: release(change, charges, job.releasedBytes) });
     if (walkedAll) change.update(ref, job.doomed ? purgeStage(job) : { stage: 'settled' });
     return walkedAll && !job.doomed;
 }
@@ -95,28 +104,34 @@ function visitsTo(folderIds: string[]): Visit[] {
 
 /**
  * Goes depth first, and takes folders a small page at a time, so that what is pending fits in a document for a tree
- * of any size. What was deleted earlier is an item of its own in Trash, and is passed by.
+ * of any size. What was deleted earlier is an item of its own in Trash, and is passed by. To give back the
+ * space of a My Box's files it is enough to sum them, so those are left `unread`.
  */
 async function walk(
     change: Change,
     deadline: Deadline,
-    from: Visit[],
+    job: TrashJob,
     most: number,
-): Promise<{ entries: Entry[]; pending: Visit[] }> {
-    const pending = [...from];
+): Promise<{ entries: Entry[]; unread: Visit[]; pending: Visit[] }> {
+    const pending = [...job.pending];
     const entries: Entry[] = [];
+    const unread: Visit[] = [];
     for (let queries = 0; queries < QUERIES_A_COMMIT && entries.length < most; queries += 1) {
         const visit = pending.pop();
         if (!visit) break;
+        if (job.stage === 'release' && job.ownerUserId && visit.list === 'files' && !visit.afterId) {
+            unread.push(visit);
+            continue;
+        }
         const pageSize = visit.list === 'files' ? most - entries.length : MAX_BATCH_ITEMS;
-        const page = await change.query(childrenOf(change.db, visit).limit(pageSize));
+        const page = await change.query(unvisited(change.db, visit).limit(pageSize));
         const last = page[pageSize - 1];
         if (last) pending.push(...restOf(visit, last.id));
         if (visit.list === 'folders') pending.push(...visitsTo(page.map(({ id }) => id)));
         entries.push(...page);
         if (deadline.hasPassed()) break;
     }
-    return { entries, pending };
+    return { entries, unread, pending };
 }
 
 /** Folders that filled a page with files go on one by one, so that later pages do not search them all again. */
@@ -125,17 +140,28 @@ function restOf(visit: Visit, afterId: string): Visit[] {
     return groups.map((parentIds) => ({ ...visit, parentIds, afterId }));
 }
 
-function childrenOf(db: Database, { list, parentIds, afterId }: Visit): Query<Entry, Entry> {
-    const children = entriesIn(db, list)
+function childrenOf(db: Database, { list, parentIds }: Visit): Query<Entry, Entry> {
+    return entriesIn(db, list)
         .where(list === 'files' ? 'folderId' : 'parentId', 'in', parentIds)
-        .where('deletedAt', '==', null)
-        .orderBy(FieldPath.documentId());
-    return afterId ? children.startAfter(afterId) : children;
+        .where('deletedAt', '==', null);
 }
 
-function release(change: Change, entries: Entry[], soFar: TrashJob['releasedBytes']): TrashJob['releasedBytes'] {
+function unvisited(db: Database, visit: Visit): Query<Entry, Entry> {
+    const children = childrenOf(db, visit).orderBy(FieldPath.documentId());
+    return visit.afterId ? children.startAfter(visit.afterId) : children;
+}
+
+/** A sum is billed as one read for each thousand files. Naming the root lets it use the index that sorts by size. */
+async function sumsOf(db: Database, { rootId, ownerUserId }: TrashJob, visits: Visit[]): Promise<Charge[]> {
+    if (!ownerUserId) return [];
+    const sum = { sizeBytes: AggregateField.sum('sizeBytes') };
+    const sums = visits.map((visit) => childrenOf(db, visit).where('rootId', '==', rootId).aggregate(sum).get());
+    return (await Promise.all(sums)).map((answer) => ({ ...answer.data(), uploadedBy: ownerUserId }));
+}
+
+function release(change: Change, charges: Charge[], soFar: TrashJob['releasedBytes']): TrashJob['releasedBytes'] {
     const releasedBytes = { ...soFar };
-    for (const { uploadedBy, sizeBytes } of entries.filter(isFile)) {
+    for (const { uploadedBy, sizeBytes } of charges) {
         charge(change, uploadedBy, -sizeBytes);
         releasedBytes[uploadedBy] = (releasedBytes[uploadedBy] ?? 0) + sizeBytes;
     }

@@ -1,4 +1,4 @@
-import { inGroupsOf } from '@stowgate/shared';
+import { inGroupsOf, MAX_IN_VALUES } from '@stowgate/shared';
 import DataLoader from 'dataloader';
 import type {
     CollectionReference,
@@ -9,9 +9,6 @@ import type {
 } from 'firebase-admin/firestore';
 
 import type { Database, Ref } from '../../../infrastructure/database';
-
-/** The most values that Firestore's `in` takes. */
-export const MAX_IN_VALUES = 30;
 
 /** The documents of one call. Each is fetched once, and those that are asked for together share a round trip. */
 export class Reading {
