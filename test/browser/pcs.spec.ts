@@ -24,13 +24,6 @@ test('check 12: a PC that was stopped or killed shows offline since when, and ca
     await checkScreen(page, 'pcs-empty');
 
     const openable = page.getByRole('button').filter({ hasText: PC_NAME });
-    const serving = await pc.serve('.');
-    await expect(openable).toContainText('Online');
-    await serving.stop('SIGINT');
-    await expect(page.getByText(OFFLINE_SINCE)).toBeVisible();
-    await expect(openable).toHaveCount(0);
-    await checkScreen(page, 'pcs-offline');
-
     const doomed = await pc.serve('.');
     await expect(openable).toContainText('Online');
     await doomed.kill();
@@ -38,11 +31,18 @@ test('check 12: a PC that was stopped or killed shows offline since when, and ca
     await expect(page.getByText(OFFLINE_SINCE)).toBeVisible();
     await expect(openable).toHaveCount(0);
 
+    // In this order, because the emulator tells no list of the removal of a PC that was last killed.
+    await page.clock.setSystemTime(Date.now());
+    const serving = await pc.serve('.');
+    await expect(openable).toContainText('Online');
+    await serving.stop('SIGINT');
+    await expect(page.getByText(OFFLINE_SINCE)).toBeVisible();
+    await expect(openable).toHaveCount(0);
+    await checkScreen(page, 'pcs-offline');
+
     await page.getByRole('button', { name: `Remove ${PC_NAME}` }).click();
     await page.getByRole('button', { name: 'Remove', exact: true }).click();
     await expect(page.getByRole('dialog')).toHaveCount(0);
-    // After an agent is killed, the page's listener has missed this removal. The emulator is the suspect.
-    await page.reload();
     await expect(page.getByText('Install the desktop agent and sign in to add a PC')).toBeVisible();
 });
 

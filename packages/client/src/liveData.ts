@@ -8,8 +8,10 @@ import {
 } from '@stowgate/shared';
 import {
     collection,
+    disableNetwork,
     doc,
     documentId,
+    enableNetwork,
     limit,
     onSnapshot,
     orderBy,
@@ -48,15 +50,22 @@ export interface Watcher<Value> {
     error(refusal: Refusal): void;
 }
 
+interface DocumentWatcher<Value> extends Watcher<Value> {
+    /** Firestore has lost its connection. The next `next` says that it is back. */
+    cutOff?(): void;
+}
+
 export interface LiveData {
     watchQuery<Name extends CollectionName>(spec: QuerySpec<Name>, watcher: Watcher<DocumentOf<Name>[]>): Unsubscribe;
     watchDocument<Name extends CollectionName>(
         name: Name,
         id: string,
-        watcher: Watcher<DocumentOf<Name> | null>,
+        watcher: DocumentWatcher<DocumentOf<Name> | null>,
     ): Unsubscribe;
     readQuery<Name extends CollectionName>(spec: QuerySpec<Name>): Promise<DocumentOf<Name>[]>;
     readDocument<Name extends CollectionName>(name: Name, id: string): Promise<DocumentOf<Name> | null>;
+    /** Opens Firestore's connection anew. Every listener goes on from where it was. */
+    reconnect(): Promise<void>;
 }
 
 const WITH_METADATA = { includeMetadataChanges: true };
@@ -160,7 +169,7 @@ export function createLiveData(firestore: Firestore, lease: Lease, connectivity:
                 if (snapshot.metadata.hasPendingWrites) return undefined;
                 if (!snapshot.metadata.fromCache)
                     return snapshot.exists() ? parseDocument(name, snapshot.data()) : null;
-                void connectivity.check();
+                watcher.cutOff?.();
                 return undefined;
             }
             return onSnapshot(doc(firestore, name, id), WITH_METADATA, (snapshot) => next(() => read(snapshot)), fail);
@@ -171,6 +180,10 @@ export function createLiveData(firestore: Firestore, lease: Lease, connectivity:
         watchDocument,
         readQuery: (spec) => firstAnswer((watcher) => watchQuery(spec, watcher)),
         readDocument: (name, id) => firstAnswer((watcher) => watchDocument(name, id, watcher)),
+        async reconnect() {
+            await disableNetwork(firestore);
+            await enableNetwork(firestore);
+        },
     };
 }
 

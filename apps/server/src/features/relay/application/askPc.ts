@@ -50,14 +50,17 @@ function pcOffline({ lastSeenAt }: PcSession): Refusal {
 
 function collectAnswer(ref: Ref<RelayRequest>): Promise<PcAnswer | null> {
     let stopListening: () => void;
-    const deadline = AbortSignal.timeout(PC_ANSWER_WITHIN_MS);
+    let deadline: NodeJS.Timeout;
     return new Promise<PcAnswer | null>((resolve, reject) => {
-        deadline.addEventListener('abort', () => resolve(null));
+        // This listener may be what fell silent, so the PC is not blamed before one more look.
+        const lookOnceMore = (): void => resolve(ref.get().then((last) => last.data()?.answer ?? null));
+        deadline = setTimeout(lookOnceMore, PC_ANSWER_WITHIN_MS);
         stopListening = ref.onSnapshot((snapshot) => {
             const answer = snapshot.data()?.answer;
             if (answer) resolve(answer);
         }, reject);
     }).finally(async () => {
+        clearTimeout(deadline);
         // The answer stands even so, and the sweep removes a request that is left behind.
         await ref.delete().catch(() => undefined);
         stopListening();
