@@ -10,22 +10,23 @@ import { Option, program } from 'commander';
 import { DEMO_LOGINS } from '../demo/people';
 import { seedDemo } from '../demo/seedDemo';
 import { serveDevApp } from '../stack/devApp';
+import { stateDirAt, USUAL_STATE_DIR } from '../stack/paths';
 import { RUNTIMES, startStack, type Stack, type StackOptions } from '../stack/startStack';
 import { choosePorts } from './ports';
 
 const SWEEP_INTERVAL_MS = 15 * MINUTE_MS;
-const USUAL = { state: '.dev', firstPort: 4600 };
+const USUAL_FIRST_PORT = 4600;
 
 const options = program
     .name('npm run dev --')
     .description('Runs the emulators, the server, a demo company and the app.')
-    .option('--state <dir>', 'where data is kept between runs', USUAL.state)
+    .option('--state <dir>', 'where data is kept between runs', USUAL_STATE_DIR)
     .option('--no-app', 'run the server alone')
     .addOption(new Option('--runtime <name>', 'what serves the functions').choices(RUNTIMES).default('framework'))
     .parse()
     .opts<{ state: string; app: boolean; runtime: StackOptions['runtime'] }>();
 
-const stateDir = path.resolve(process.env.INIT_CWD ?? '.', options.state);
+const stateDir = stateDirAt(options.state);
 const stackFile = path.join(stateDir, 'stack.json');
 const logsDir = path.join(stateDir, 'logs');
 const interruption = new AbortController();
@@ -49,7 +50,7 @@ async function announce({ serverUrl, settings }: Stack, appUrl: string | null): 
 async function run(): Promise<void> {
     await mkdir(stateDir, { recursive: true });
     // Ports are bound long after they are chosen, so stacks that start together must not look in the same place.
-    const firstPort = options.state === USUAL.state ? USUAL.firstPort : randomInt(20_000, 30_000);
+    const firstPort = options.state === USUAL_STATE_DIR ? USUAL_FIRST_PORT : randomInt(20_000, 30_000);
     const ports = await choosePorts(stateDir, firstPort, options.app);
     await rm(stackFile, { force: true });
     console.log('Starting the emulators and the server…');

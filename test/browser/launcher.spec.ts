@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
@@ -6,6 +6,7 @@ import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { text } from 'node:stream/consumers';
+import { promisify } from 'node:util';
 
 import { freePort, LOOPBACK } from '@stowgate/dev/stack/emulators';
 import { startFront } from '@stowgate/dev/stack/front';
@@ -48,6 +49,8 @@ function startLauncher(stateDir: string, env = {}) {
             }
             return JSON.parse(await readFile(stackFile, 'utf8'));
         },
+        operator: (...args: string[]) =>
+            promisify(execFile)('npm', ['run', 'dev:operator', '--', '--state', stateDir, ...args], { cwd: ROOT_DIR }),
         pressCtrlC() {
             // As in `npm run dev | tee log`, where the reader goes first.
             child.stdout.destroy();
@@ -103,6 +106,8 @@ test('npm run dev: files, a link and the session all outlive Ctrl-C and a restar
     await button(page, 'Create Link').click();
     const link = await page.getByTestId('stowgate.createLink.url').innerText();
     await page.goto('about:blank');
+    const recovered = await first.operator('recover-admin', '--company', login.company, '--admin', 'admin');
+    expect(recovered.stdout).toContain(`Company ID: ${login.company}`);
 
     const { exitCode, output } = await first.pressCtrlC();
     expect(exitCode).toBe(0);
