@@ -9,7 +9,7 @@ import type { BlobStore } from '@stowgate/shared';
 
 // Plain descriptors, because a `FileHandle` costs more to make and close than a small file does to write.
 const [open, close, fsync] = [promisify(fs.open), promisify(fs.close), promisify(fs.fsync)];
-const [read, write] = [promisify(fs.read), promisify(fs.write)];
+const [read, writeFile] = [promisify(fs.read), promisify(fs.writeFile)];
 
 /** Each chunk is the file `<dir>/<blob id>/<index>`. */
 export function createDiskBlobStore(dir: string): BlobStore {
@@ -20,7 +20,7 @@ export function createDiskBlobStore(dir: string): BlobStore {
             const draft = path.join(folder, `${randomUUID()}.draft`);
             try {
                 await mkdir(folder, { recursive: true });
-                await withFile(draft, 'wx', (file) => writeDurably(file, bytes));
+                await writeFile(draft, bytes, { flag: 'wx', flush: true });
                 // A link is the atomic rename that cannot replace what is already there.
                 const linking = link(draft, path.join(folder, `${index}`));
                 const isNew = await linking.then(() => true, on('EEXIST', false));
@@ -43,12 +43,6 @@ export function createDiskBlobStore(dir: string): BlobStore {
 
         clear: (blobId) => rm(path.join(dir, blobId), { recursive: true, force: true, maxRetries: 3 }),
     });
-}
-
-async function writeDurably(file: number, bytes: Uint8Array): Promise<void> {
-    // `writeFile` would come back to the main thread after every 512 KiB.
-    for (let written = 0; written < bytes.length;) written += (await write(file, bytes, written)).bytesWritten;
-    await fsync(file);
 }
 
 async function syncFolder(folder: string): Promise<void> {

@@ -4,11 +4,12 @@ import { copyFile, mkdir, readdir, readFile, rm, truncate, writeFile } from 'nod
 import path from 'node:path';
 
 import { createHttpBlobStore } from '@stowgate/client';
+import { bearerTokenReader } from '@stowgate/server/api/bearerTokens';
 import { readBlob } from '@stowgate/server/features/blobs/application/readBlob';
 import { readChunk } from '@stowgate/server/features/blobs/application/readChunk';
 import { sweepBlobs } from '@stowgate/server/features/blobs/application/sweepBlobs';
 import { acceptedResult, checksumOf, CHUNK_BYTES, digestOf, joinBytes, packParcel } from '@stowgate/shared';
-import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
 
 import { newCompany, signedInClient, type Person, type TestCompany } from '../../support/company';
 import { download, engineFor, memorySink, TEST_PLATFORM, upload } from '../../support/files';
@@ -169,6 +170,26 @@ describe('sending chunks', () => {
         expect((await recordOf(uploadId)).state).toBe('open');
     });
 
+    test("a receipt spares the store's reads, and vouches for no other upload or checksum", async () => {
+        const bytes = randomBytes(100);
+        const [uploadId, unsentId] = [await reserve(ann, 100), await reserve(ann, 100)];
+        const digest = await digestOf(bytes, sha256);
+        const checksum = await checksumOf([digest], sha256);
+        const [{ receipt }] = await storeOf(ann).sendMany([{ head: { uploadId, index: 0, digest }, bytes }]);
+        const items = [
+            { uploadId: unsentId, checksum, receipt },
+            { uploadId, checksum: digest, receipt },
+        ];
+        expect((await ann.call('completeUpload', { items })).results).toMatchObject([
+            { refusal: { code: 'not_ready' } },
+            { refusal: { code: 'source_changed' } },
+        ]);
+
+        stack.store.faultFor = () => 'unreachable';
+        await ann.call('completeUpload', { items: [{ uploadId, checksum, receipt }] });
+        expect(await recordOf(uploadId)).toMatchObject({ state: 'whole', checksum });
+    });
+
     test('a finished blob never changes, even if a late chunk races with its completion', async () => {
         const bytes = randomBytes(100);
         const uploadId = await reserve(ann, 100);
@@ -260,6 +281,28 @@ describe('serving bytes', () => {
             await expect(download(stranger, fileId)).rejects.toMatchObject({ code: 'forbidden' });
         }
         expect(await stack.logged('draft.txt')).toEqual(['download', 'upload', 'upload']);
+    });
+
+    test('after the first range of a download, all the checks take one round trip', async () => {
+        const { fileId } = await upload(ann, ann.myBoxId, 'ranges.bin', randomBytes(100));
+        const wanted = { ref: await ticketFor(ann, fileId), start: 0, end: 10 };
+        await storeOf(ann).receive(wanted);
+        const reads = vi.spyOn(stack.parts.db.firestore, 'getAll');
+        await storeOf(ann).receive(wanted);
+        expect(reads.mock.calls.map((refs) => refs.map(({ parent }) => parent.id).sort())).toEqual([
+            ['blobs', 'companies', 'files', 'folders', 'sessions', 'users'],
+        ]);
+        reads.mockRestore();
+    });
+
+    test('a token that was good is refused once it has expired', async () => {
+        const tokenOf = bearerTokenReader(stack.parts.auth);
+        const request = {
+            headers: { authorization: await ann.client.session.authorized(async (id) => `Bearer ${id}`) },
+        };
+        const { exp } = await tokenOf(request);
+        const now = vi.spyOn(Date, 'now').mockReturnValue(exp * 1000);
+        expect(await tokenOf(request).finally(() => now.mockRestore())).toBeUndefined();
     });
 
     test('the right, Trash and a lock are checked again on every request', async () => {

@@ -176,12 +176,15 @@ describe('uploads', () => {
         const { auth } = stack.parts;
         const verify = vi.spyOn(auth, 'verifyIdToken');
         const seen = watchRequests((request, times) => {
-            if (request === 'PUT chunk 1' && times === 1)
+            if (request === 'PUT chunk 1' && times === 1) {
+                verify.mock.settledResults.at(-1).value.exp = 0;
                 verify.mockRejectedValueOnce(new Error('The token has expired'));
+            }
             return false;
         });
-        const impatient = engineFor(ann, { chunksInFlight: 1, retryDelaysMs: [] });
-        await impatient.upload({ ...targetOf('long.bin'), source: memorySource(THREE_CHUNKS) });
+        const tom = await company.addUser('tom');
+        const impatient = engineFor(tom, { chunksInFlight: 1, retryDelaysMs: [] });
+        await impatient.upload({ ...targetOf('long.bin'), folderId: tom.myBoxId, source: memorySource(THREE_CHUNKS) });
         expect(seen('PUT')).toEqual(['PUT chunk 0', 'PUT chunk 1', 'PUT chunk 1', 'PUT chunk 2']);
         vi.restoreAllMocks();
     });

@@ -2,7 +2,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 
 import { restoreEntries, trashEntries, versionsQuery } from '@stowgate/client';
 import { inGroupsOf } from '@stowgate/shared';
-import { afterAll, afterEach, describe, expect, test } from 'vitest';
+import { afterAll, afterEach, describe, expect, test, vi } from 'vitest';
 
 import { newCompany, newDevice, signedInClient } from '../../support/company';
 import { download, upload } from '../../support/files';
@@ -268,7 +268,17 @@ describe('versions', () => {
             code: 'not_found',
         });
 
-        await Promise.all([ann, ann].map(({ call }) => call('restoreVersion', { fileId, versionId })));
+        // A repeat of the call commits between the first one's reads of the file and of Eve's usage.
+        const { getAll } = stack.parts.db;
+        const reads = vi.spyOn(stack.parts.db, 'getAll').mockImplementation(async (...refs) => {
+            if (refs.some(({ id }) => id === eve.id)) {
+                reads.mockRestore();
+                await ann.call('restoreVersion', { fileId, versionId });
+            }
+            return getAll(...refs);
+        });
+        await ann.call('restoreVersion', { fileId, versionId });
+        expect(stack.parts.db.getAll).toBe(getAll);
         expect((await download(ann, fileId)).equals(original)).toBe(true);
         expect(await versions()).toMatchObject([{ sizeBytes: 7, uploadedByName: 'Ann' }]);
         expect(await rowsOf(stack.db.auditEvents, 'targetId', fileId)).toMatchObject([

@@ -1,16 +1,15 @@
-import type { Client } from '@stowgate/client';
-import { connect } from '@stowgate/client/live';
+import { connectForCalls, type CallClient, type Client } from '@stowgate/client';
 import { Refusal, sessionEndRefusal, type User } from '@stowgate/shared';
 
 import { readSettings, type SavedLogin } from './settings';
 import { tokenPersistence } from './tokenFile';
 
-export async function connectAs(login: SavedLogin): Promise<Client> {
+export async function connectAs(login: SavedLogin): Promise<CallClient> {
     const persistence = await tokenPersistence(login);
-    return connect({ serverUrl: login.serverUrl, knownConfig: login.config, persistence });
+    return connectForCalls({ serverUrl: login.serverUrl, knownConfig: login.config, persistence });
 }
 
-export async function connectSignedIn(): Promise<Client> {
+export async function connectSignedIn(): Promise<CallClient> {
     const login = (await readSettings())?.login;
     if (!login) throw new Refusal('signed_out', 'You are not signed in. Run "stowgate login"');
     const client = await connectAs(login);
@@ -19,7 +18,7 @@ export async function connectSignedIn(): Promise<Client> {
 }
 
 /** Firebase drops a user without saying why, and at start-up does so after a passing fault too. */
-export async function whySignedOut(client: Client, sessionId: string): Promise<Refusal> {
+export async function whySignedOut(client: CallClient, sessionId: string): Promise<Refusal> {
     const { endedBy } = await client.call('whySessionEnded', { sessionId });
     if (endedBy === 'signed_out') return new Refusal('signed_out', 'This PC was signed out. Run "stowgate login"');
     if (endedBy) return sessionEndRefusal(endedBy);

@@ -1,8 +1,8 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { createHash, randomUUID, subtle } from 'node:crypto';
 import type { FileHandle } from 'node:fs/promises';
 
 import { createTransferEngine, type CallClient, type TransferEngine, type TransferPlatform } from '@stowgate/client';
-import { createChunkBuffers, Refusal } from '@stowgate/shared';
+import { CHUNK_BYTES, createChunkBuffers, Refusal } from '@stowgate/shared';
 
 import { systemReason } from '../app/errors';
 import { chunkFetch } from './chunkFetch';
@@ -21,9 +21,10 @@ export function engineFor(client: CallClient): TransferEngine {
     return createTransferEngine(client, PC_PLATFORM);
 }
 
-/** Not Web Crypto, which would first copy the chunk. */
-export function sha256(bytes: Uint8Array): Promise<Uint8Array> {
-    return Promise.resolve(createHash('sha256').update(bytes).digest());
+/** Web Crypto works on other threads, but the trip there costs more than hashing a small file does. */
+export async function sha256(bytes: Uint8Array): Promise<Uint8Array> {
+    if (bytes.length < CHUNK_BYTES) return createHash('sha256').update(bytes).digest();
+    return new Uint8Array(await subtle.digest('SHA-256', bytes));
 }
 
 /** Gives fewer bytes only where the file ends sooner. */

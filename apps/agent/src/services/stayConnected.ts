@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { Client } from '@stowgate/client';
+import { goLive } from '@stowgate/client/live';
 import { isRefusal, type Refusal, type RefusalCode } from '@stowgate/shared';
 
 import { printNote } from '../terminal/output';
@@ -41,7 +42,7 @@ async function reconnectUntil(stopped: AbortSignal, work: LastingWork): Promise<
 }
 
 async function onOneConnection(stopped: AbortSignal, work: LastingWork): Promise<void> {
-    const client = await connectSignedIn();
+    const client = goLive(await connectSignedIn());
     const over = new AbortController();
     const sessionEnded = new Promise<{ reason: Refusal | null }>((resolve) =>
         client.session.subscribe((session) => {

@@ -1,5 +1,3 @@
-import type { IncomingMessage } from 'node:http';
-
 import {
     accountBar,
     Refusal,
@@ -17,7 +15,6 @@ import {
 import { readAll } from '../infrastructure/database';
 import { sitesOf } from '../infrastructure/networkSites';
 import type { ServerParts } from '../parts';
-import { callerAddress } from './address';
 
 export interface Visitor {
     ip: string;
@@ -48,7 +45,7 @@ export async function checkCaller(
     access: SignedInAccess,
 ): Promise<Caller> {
     const claims = claimsOf(verifiedToken);
-    const [session, user, company] = await readAll(db.firestore, [
+    const [session, user, company] = await readAll(db, [
         db.sessions.doc(claims.sessionId),
         db.users.doc(claims.sub),
         db.companies.doc(claims.companyId),
@@ -62,13 +59,6 @@ export async function checkCaller(
     if (offNetwork) throw new Refusal('network_denied');
     if (!ROLES_ADMITTED[access].includes(user.role)) throw new Refusal('forbidden');
     return { user, company, session, ip };
-}
-
-/** `checkCaller` for a plain HTTP request, which carries its ID token as a bearer token. */
-export async function checkBearer(parts: ServerParts, request: IncomingMessage): Promise<Caller> {
-    const idToken = /^Bearer (.+)$/.exec(request.headers.authorization ?? '')?.[1] ?? '';
-    const verifiedToken = await parts.auth.verifyIdToken(idToken).catch(() => undefined);
-    return checkCaller(parts, verifiedToken, callerAddress(request, parts.settings.proxyHops), 'member');
 }
 
 function claimsOf(verifiedToken: unknown): SessionClaims {

@@ -1,9 +1,19 @@
 import { collections, parseDocument, type CollectionName, type DocumentOf } from '@stowgate/shared';
-import type { CollectionReference, DocumentReference, Firestore, UpdateData } from 'firebase-admin/firestore';
+import type {
+    CollectionReference,
+    DocumentReference,
+    DocumentSnapshot,
+    Firestore,
+    UpdateData,
+} from 'firebase-admin/firestore';
 
-export type Database = { firestore: Firestore } & {
-    [Name in CollectionName]: CollectionReference<DocumentOf<Name>, DocumentOf<Name>>;
-};
+export type Database = { firestore: Firestore } & Reader & {
+        [Name in CollectionName]: CollectionReference<DocumentOf<Name>, DocumentOf<Name>>;
+    };
+
+interface Reader {
+    getAll: (...refs: DocumentReference[]) => Promise<DocumentSnapshot[]>;
+}
 
 export type Ref<Stored extends object> = DocumentReference<Stored, Stored>;
 
@@ -23,7 +33,7 @@ export function openDatabase(firestore: Firestore): Database {
             fromFirestore: (snapshot) => parseDocument(name, snapshot.data()),
         }),
     ]);
-    return { firestore, ...Object.fromEntries(typed) } as Database;
+    return { firestore, getAll: (...refs) => firestore.getAll(...refs), ...Object.fromEntries(typed) } as Database;
 }
 
 type ContentsOf<Refs> = {
@@ -32,7 +42,7 @@ type ContentsOf<Refs> = {
 
 /** Reads documents of any collections in one round trip. */
 export async function readAll<const Refs extends readonly DocumentReference[]>(
-    reader: Pick<Firestore, 'getAll'>,
+    reader: Reader,
     refs: Refs,
 ): Promise<ContentsOf<Refs>> {
     const snapshots = refs.length > 0 ? await reader.getAll(...refs) : [];

@@ -15,6 +15,7 @@ import {
     resultsOf,
     servedHeadSchema,
     spanRange,
+    storedChunkSchema,
     storedDigestsSchema,
     totalRangeLength,
     unpackParcel,
@@ -23,6 +24,7 @@ import {
     type ChunkHead,
     type ParcelPart,
     type RefusedItem,
+    type StoredChunk,
     type StoredDigests,
     type WantedRange,
 } from '@stowgate/shared';
@@ -40,13 +42,13 @@ export type OutgoingChunk = ParcelPart<ChunkHead>;
 export interface HttpBlobStore extends BlobStore {
     storedDigests(uploadId: string, signal?: AbortSignal): Promise<StoredDigests>;
     send(chunk: OutgoingChunk, signal?: AbortSignal): Promise<void>;
-    sendMany(chunks: OutgoingChunk[], signal?: AbortSignal): Promise<(object | RefusedItem)[]>;
+    sendMany(chunks: OutgoingChunk[], signal?: AbortSignal): Promise<(StoredChunk | RefusedItem)[]>;
     /** With the digest that the server states, for the caller to check. */
     receive(wanted: WantedRange, signal?: AbortSignal, onReceived?: (bytes: number) => void): Promise<Chunk>;
     receiveMany(wanted: WantedRange[], signal?: AbortSignal): Promise<(Chunk | RefusedItem)[]>;
 }
 
-const sentManySchema = resultsOf(nothing);
+const sentManySchema = resultsOf(storedChunkSchema);
 
 export function createHttpBlobStore(client: CallClient, platform: TransferPlatform): HttpBlobStore {
     const requests = createBlobRequests(client, platform);

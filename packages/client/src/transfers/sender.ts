@@ -6,6 +6,7 @@ import {
     rangeLength,
     unlessStopped,
     type Chunk,
+    type StoredChunk,
 } from '@stowgate/shared';
 
 import { createBatcher } from './batcher';
@@ -32,15 +33,20 @@ export interface Sending {
     isResumed: boolean;
 }
 
-/** Stores the chunks that are missing, and gives the digests of all. */
-export type Sender = (sending: Sending, run: Run) => Promise<string[]>;
+interface Sent extends StoredChunk {
+    /** Of every chunk. */
+    digests: string[];
+}
+
+/** Stores the chunks that are missing. */
+export type Sender = (sending: Sending, run: Run) => Promise<Sent>;
 
 export function createSender(line: Line): Sender {
     const { store } = line;
     const inReadSlot = createSlots(SMALL_READS_AT_ONCE);
 
     // A small file is read only once its batch has room in memory.
-    const sendInBatch = createBatcher<Sending, string>({
+    const sendInBatch = createBatcher<Sending, Sent>({
         slots: line.window.inRoom,
         bytesOf: ({ content }) => content.sizeBytes,
         run(sendings, signal) {
@@ -52,13 +58,12 @@ export function createSender(line: Line): Sender {
             });
             return reads.map(async (read) => {
                 const chunk = await read;
-                acceptedResult((await sent).get(chunk));
-                return chunk.head.digest;
+                return { ...acceptedResult((await sent).get(chunk)), digests: [chunk.head.digest] };
             });
         },
     });
 
-    async function sendInChunks(sending: Sending, run: Run): Promise<string[]> {
+    async function sendInChunks(sending: Sending, run: Run): Promise<Sent> {
         const { uploadId, content, isResumed } = sending;
         const { sizeBytes } = content;
         const stored = isResumed ? await line.retry(() => store.storedDigests(uploadId, run.signal), run.signal) : null;
@@ -81,7 +86,7 @@ export function createSender(line: Line): Sender {
             count(index, chunk.head.digest);
             run.report(bytesDone, sizeBytes);
         });
-        return digests;
+        return { digests };
     }
 
     return async (sending, run) => {
@@ -89,10 +94,10 @@ export function createSender(line: Line): Sender {
         const { signal } = run;
         if (sizeBytes > SMALL_FILE_BYTES) return line.asLargeFile(() => sendInChunks(sending, run), signal);
         run.report(0, sizeBytes);
-        if (sizeBytes === 0) return [];
-        const digest = await line.retry(() => unlessStopped(sendInBatch(sending, signal), signal), signal);
+        if (sizeBytes === 0) return { digests: [] };
+        const sent = await line.retry(() => unlessStopped(sendInBatch(sending, signal), signal), signal);
         run.report(sizeBytes, sizeBytes);
-        return [digest];
+        return sent;
     };
 }
 

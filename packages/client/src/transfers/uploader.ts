@@ -31,8 +31,9 @@ export function createUploader(line: Line, send: Sender): Uploader {
             run.report(sizeBytes, sizeBytes);
             return { fileId: begun.fileId, name: begun.name };
         }
-        const digests = await send({ uploadId, content, isResumed: begun.state === 'resumed' }, run);
-        return complete({ uploadId, checksum: await content.checksum(digests) }, run.signal).catch((error: unknown) => {
+        const { digests, receipt } = await send({ uploadId, content, isResumed: begun.state === 'resumed' }, run);
+        const checksum = await content.checksum(digests);
+        return complete({ uploadId, checksum, receipt }, run.signal).catch((error: unknown) => {
             // Cancelled from another device while it ran: that is neither a pause nor a reason to start again.
             throw isRefusal(error, 'cancelled') ? new Refusal('not_found', error.message) : error;
         });

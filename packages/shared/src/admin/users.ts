@@ -7,7 +7,8 @@ import { BYTES_PER_GB } from '../wording';
 
 export const DEFAULT_QUOTA_BYTES = 10 * BYTES_PER_GB;
 const MAX_QUOTA_GB = 1_000_000;
-const QUOTA_RULE = `Enter a quota from 0 to ${MAX_QUOTA_GB.toLocaleString('en')} GB`;
+// Worded only when broken, since the first use of a locale costs every command of the agent 20 ms.
+const QUOTA_RULE = { error: (): string => `Enter a quota from 0 to ${MAX_QUOTA_GB.toLocaleString('en')} GB` };
 
 export const loginIdSchema = z
     .string()

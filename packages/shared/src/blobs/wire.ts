@@ -24,6 +24,10 @@ const MAX_REF_LENGTH = 1_000;
 export const chunkHeadSchema = z.object({ uploadId: idSchema, index: z.int().nonnegative(), digest: digestSchema });
 export type ChunkHead = z.output<typeof chunkHeadSchema>;
 
+/** The only chunk of a blob gets a receipt, to be shown to `completeUpload`. */
+export const storedChunkSchema = z.object({ receipt: idSchema.optional() });
+export type StoredChunk = z.output<typeof storedChunkSchema>;
+
 const storedDigestSchema = chunkHeadSchema.pick({ index: true, digest: true });
 export type StoredDigest = z.output<typeof storedDigestSchema>;
 export const storedDigestsSchema = z.object({ sizeBytes: byteCountSchema, chunks: z.array(storedDigestSchema) });

@@ -46,7 +46,7 @@ export const fileCalls = {
     ),
     completeUpload: defineCall(
         'member',
-        batchOf(z.object({ uploadId: idSchema, checksum: digestSchema })),
+        batchOf(z.object({ uploadId: idSchema, checksum: digestSchema, receipt: idSchema.optional() })),
         resultsOf(uploadedSchema),
     ),
     cancelUpload: defineCall('member', batchOf(z.object({ uploadId: idSchema })), z.void()),

@@ -40,6 +40,7 @@ export function createS3Client({ endpoint, region, accessKeyId, secretAccessKey 
         responseChecksumValidation: 'WHEN_REQUIRED',
         // Waiting for "100 Continue" would add a round trip to every chunk.
         expectContinueHeader: false,
+        cacheMiddleware: true,
         requestHandler: {
             connectionTimeout: SILENCE_LIMIT_MS,
             socketTimeout: SILENCE_LIMIT_MS,

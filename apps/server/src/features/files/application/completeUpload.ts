@@ -17,11 +17,11 @@ import type { Caller } from '../../../api/caller';
 import { derivedId } from '../../../infrastructure/derivedId';
 import type { ServerParts } from '../../../parts';
 import { logTransfer, transferBy } from '../../audit/application/eventLog';
-import { finishBlob } from '../../blobs/application/finishBlob';
+import { finishBlob, receiptFor } from '../../blobs/application/finishBlob';
 import { mimeOf, newEntryFields, type Place } from '../domain/entry';
 import { asRefusal, orRefusal, resultForEach } from '../domain/itemResults';
 import { commitChange, type Change } from '../infrastructure/change';
-import { claimName, claimOn, freeName } from './nameClaims';
+import { claimDoc, claimName, claimOn, freeName } from './nameClaims';
 import { holdPlace, loadFolderStanding, openPlace } from './standing';
 import { loadUploads, ownUpload, requireOpen, type UploadRecord } from './uploadRecords';
 import { charge, reserve } from './usage';
@@ -61,7 +61,9 @@ export function completeUpload(
 }
 
 async function checkBytes(parts: ServerParts, arrivals: Arrival[], verdicts: Verdicts): Promise<void> {
-    const unchecked = arrivals.filter(({ item }) => !verdicts.has(item));
+    const unchecked = arrivals.filter(
+        ({ item, blob }) => !verdicts.has(item) && item.receipt !== receiptFor(blob, item.checksum),
+    );
     await pLimit(BLOBS_AT_ONCE).map(unchecked, async ({ item, blob }) => {
         verdicts.set(item, await finishBlob(parts, blob, item.checksum).then(() => null, asRefusal));
     });
@@ -69,6 +71,7 @@ async function checkBytes(parts: ServerParts, arrivals: Arrival[], verdicts: Ver
 
 async function loadDestinations(change: Change, user: User, uploads: UploadIntent[]): Promise<void> {
     const folderIds = uploads.map(({ folderId }) => folderId);
+    change.guessAbsent(uploads.map(({ folderId, name }) => claimDoc(change.db, folderId, name)));
     const [targets] = await Promise.all([
         Promise.all(uploads.map((upload) => targetOf(change, upload))),
         loadFolderStanding(change, user, folderIds),

@@ -7,7 +7,7 @@ import type { Change } from '../infrastructure/change';
 import type { Reading } from '../infrastructure/reading';
 import { requireParentId } from './standing';
 
-function claimDoc(db: Database, folderId: string, name: string): Ref<NameClaim> {
+export function claimDoc(db: Database, folderId: string, name: string): Ref<NameClaim> {
     return db.nameClaims.doc(derivedId('name', folderId, nameKeyOf(name)));
 }
 

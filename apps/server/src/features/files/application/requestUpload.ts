@@ -26,6 +26,7 @@ export function requestUpload(
 ): Promise<CallOutput<'requestUpload'>> {
     const folderIds = items.map(({ folderId }) => folderId);
     return commitChange(parts.db, async (change) => {
+        change.guessAbsent(items.map(({ uploadId }) => parts.db.blobs.doc(uploadId)));
         await Promise.all([loadUploads(change, items), loadFolderStanding(change, caller.user, folderIds)]);
         return resultForEach(items, (item) =>
             admit(parts, change, caller, { ...item, name: parseOrRefuse(entryNameSchema, item.name) }),

@@ -22,6 +22,8 @@ export async function requireSpace(change: Change, caller: User, bytesByUser: Re
         const owner = change.peek(ref);
         if (!owner) throw new Refusal('not_found');
         if (owner.usedBytes + owner.reservedBytes + bytes > owner.quotaBytes) {
+            // It may be a repeat of this very call that has just taken the space.
+            change.doubt();
             throw notEnoughSpace(freeBytes(owner), owner.id === caller.id ? undefined : owner.name);
         }
     }

@@ -1,4 +1,4 @@
-import { FieldValue, type DocumentData } from 'firebase-admin/firestore';
+import { FieldValue, type DocumentData, type DocumentReference } from 'firebase-admin/firestore';
 
 import { retryLostRaces } from '../../../infrastructure/contention';
 import type { Database, Ref } from '../../../infrastructure/database';
@@ -13,6 +13,32 @@ export class Change extends Reading {
     readonly batch = this.db.firestore.batch();
     private readonly writes = new Map<string, { creates: boolean; fields: DocumentData | null }>();
     private readonly increments = new Map<string, Map<string, number>>();
+    private readonly guesses: string[] = [];
+    private isDoubted = false;
+
+    constructor(
+        db: Database,
+        private readonly isFirstTry: boolean,
+    ) {
+        super(db);
+    }
+
+    /** Spares a first try the reads of what is nearly always new. Creating each of them then tests the guess. */
+    guessAbsent(refs: DocumentReference[]): void {
+        for (const { path } of this.isFirstTry ? refs : []) {
+            this.documents.set(path, undefined);
+            this.guesses.push(path);
+        }
+    }
+
+    /** For a refusal that may come of reads on both sides of another commit, since no commit of ours will test it. */
+    doubt(): void {
+        this.isDoubted = this.isFirstTry;
+    }
+
+    needsSecondLook(): boolean {
+        return this.isDoubted || this.guesses.some((path) => !this.writes.get(path)?.creates);
+    }
 
     /** Creating what this change has just deleted overwrites it. */
     create<Stored extends object>({ path }: Ref<Stored>, document: NoInfer<Stored>): void {
@@ -67,9 +93,13 @@ export class Change extends Reading {
 
 /** Commits what `plan` wrote, and plans again from fresh reads whenever another commit got there first. */
 export function commitChange<Result>(db: Database, plan: (change: Change) => Promise<Result>): Promise<Result> {
-    return retryLostRaces(async () => {
-        const change = new Change(db);
-        const result = await plan(change);
+    let tries = 0;
+    return retryLostRaces(async function attempt(): Promise<Result> {
+        const change = new Change(db, (tries += 1) === 1);
+        const planned = plan(change);
+        await Promise.allSettled([planned]);
+        if (change.needsSecondLook()) return attempt();
+        const result = await planned;
         await change.commit();
         return result;
     });

@@ -65,7 +65,7 @@ export class Reading {
     }
 
     private async fetch(refs: readonly DocumentReference[]): Promise<(object | undefined)[]> {
-        this.remember(await this.db.firestore.getAll(...refs));
+        this.remember(await this.db.getAll(...refs));
         return refs.map(({ path }) => this.documents.get(path));
     }
 

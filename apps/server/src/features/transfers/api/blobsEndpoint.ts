@@ -21,9 +21,13 @@ import cors from 'cors';
 import { secondsInDay } from 'date-fns/constants';
 import express, { type Express, type Request, type RequestHandler, type Response } from 'express';
 
-import { checkBearer, type Caller } from '../../../api/caller';
+import { callerAddress } from '../../../api/address';
+import { bearerTokenReader } from '../../../api/bearerTokens';
+import { checkCaller, type Caller } from '../../../api/caller';
 import { refusalFor } from '../../../api/errors';
 import { readBuffers } from '../../../infrastructure/blobStores/shelvedBlobStore';
+import type { Database } from '../../../infrastructure/database';
+import { createReadAhead } from '../../../infrastructure/readAhead';
 import type { ServerParts } from '../../../parts';
 import { beginUpload } from '../application/beginUpload';
 import { listStoredChunks } from '../application/listStoredChunks';
@@ -32,12 +36,24 @@ import { storeChunks } from '../application/storeChunks';
 
 const wantedRangesSchema = batchOf(wantedRangeSchema);
 
-export function blobsEndpoint(parts: ServerParts): Express {
-    function signedIn(answer: (caller: Caller, request: Request, response: Response) => Promise<void>): RequestHandler {
+type Answer = (parts: ServerParts, caller: Caller, request: Request, response: Response) => Promise<void>;
+
+export function blobsEndpoint(server: ServerParts): Express {
+    const tokenOf = bearerTokenReader(server.auth);
+    const readAhead = createReadAhead(server.db);
+
+    function signedIn(answer: Answer): RequestHandler {
         return async (request, response) => {
+            async function serve(db: Database): Promise<void> {
+                const parts = { ...server, db };
+                const ip = callerAddress(request, parts.settings.proxyHops);
+                await answer(parts, await checkCaller(parts, await tokenOf(request), ip, 'member'), request, response);
+            }
+
             response.set({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' });
             try {
-                await answer(await checkBearer(parts, request), request, response);
+                const transfer = request.path === BLOB_PATHS.chunk && transferOf(request);
+                await (transfer ? readAhead(transfer, serve) : serve(server.db));
             } catch (error) {
                 const refusal = refusalFor(error, 'blobs');
                 response.status(refusal.status).json({ refusal: refusal.details });
@@ -45,17 +61,17 @@ export function blobsEndpoint(parts: ServerParts): Express {
         };
     }
 
-    const begin = signedIn(async (caller, request, response) => {
+    const begin = signedIn(async (parts, caller, request, response) => {
         await beginUpload(parts, caller, parseOrRefuse(uploadStartSchema, request.body));
         response.json({ result: {} });
     });
 
-    const listStored = signedIn(async (caller, request, response) => {
+    const listStored = signedIn(async (parts, caller, request, response) => {
         const uploadId = parseOrRefuse(idSchema, request.get(BLOB_HEADERS.uploadId));
         response.json({ result: await listStoredChunks(parts, caller, uploadId) });
     });
 
-    const putChunk = signedIn(async (caller, request, response) => {
+    const putChunk = signedIn(async (parts, caller, request, response) => {
         const head = parseOrRefuse(chunkHeadSchema, {
             uploadId: request.get(BLOB_HEADERS.uploadId),
             index: numberIn(request, BLOB_HEADERS.index),
@@ -65,12 +81,12 @@ export function blobsEndpoint(parts: ServerParts): Express {
         response.json({ result: acceptedResult(result) });
     });
 
-    const putBatch = signedIn(async (caller, request, response) => {
+    const putBatch = signedIn(async (parts, caller, request, response) => {
         const results = await storeChunks(parts, caller, unpackParcel(bytesOf(request), chunkHeadSchema));
         response.json({ result: { results } });
     });
 
-    const getRange = signedIn(async (caller, request, response) => {
+    const getRange = signedIn(async (parts, caller, request, response) => {
         const wanted = parseOrRefuse(wantedRangeSchema, {
             ref: request.get(BLOB_HEADERS.ref),
             start: numberIn(request, BLOB_HEADERS.start),
@@ -80,7 +96,7 @@ export function blobsEndpoint(parts: ServerParts): Express {
         sendParcel(response, [acceptedResult(result)]);
     });
 
-    const getBatch = signedIn(async (caller, request, response) => {
+    const getBatch = signedIn(async (parts, caller, request, response) => {
         const { items } = parseOrRefuse(wantedRangesSchema, request.body);
         sendParcel(response, await serveRanges(parts, caller, items));
     });
@@ -90,7 +106,7 @@ export function blobsEndpoint(parts: ServerParts): Express {
     return express()
         .disable('x-powered-by')
         .disable('etag')
-        .use(cors({ origin: parts.settings.allowedOrigins, allowedHeaders, maxAge: secondsInDay }))
+        .use(cors({ origin: server.settings.allowedOrigins, allowedHeaders, maxAge: secondsInDay }))
         .post(BLOB_PATHS.upload, begin)
         .get(BLOB_PATHS.upload, listStored)
         .put(BLOB_PATHS.chunk, putChunk)
@@ -98,6 +114,10 @@ export function blobsEndpoint(parts: ServerParts): Express {
         .put(BLOB_PATHS.batch, putBatch)
         .post(BLOB_PATHS.batch, getBatch)
         .use(signedIn(() => Promise.reject(new Refusal('not_found', 'There is no such request'))));
+}
+
+function transferOf(request: Request): string | undefined {
+    return request.get(request.method === 'PUT' ? BLOB_HEADERS.uploadId : BLOB_HEADERS.ref);
 }
 
 function numberIn(request: Request, header: string): number | undefined {

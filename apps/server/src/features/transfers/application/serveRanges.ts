@@ -52,7 +52,7 @@ async function ticketedBlobs(
     const blobRefs = tickets.map(({ storageRef }) => parts.db.blobs.doc(storageRef));
     const [files, blobs] = await Promise.all([
         openFiles(parts, caller.user, fileIds, 'download'),
-        readAll(parts.db.firestore, blobRefs),
+        readAll(parts.db, blobRefs),
     ]);
     return new Map(
         tickets.map(({ ref }, position): [string, BlobRecord | Refusal] => {

@@ -1,16 +1,20 @@
 import {
+    checksumOf,
     CHUNK_BYTES,
     MAX_BATCH_ITEMS,
     Refusal,
     type ChunkHead,
     type ParcelPart,
     type RefusedItem,
+    type StoredChunk,
 } from '@stowgate/shared';
 
 import type { Caller } from '../../../api/caller';
+import { sha256 } from '../../../infrastructure/blobStores/sha256';
 import { readAll } from '../../../infrastructure/database';
 import type { ServerParts } from '../../../parts';
 import { blobStoreOf } from '../../blobs/application/blobStoreOf';
+import { receiptFor } from '../../blobs/application/finishBlob';
 import { touchBlobs } from '../../blobs/application/touchBlobs';
 import { openFolder } from '../../files/application/access';
 import { eachItem } from './eachItem';
@@ -20,13 +24,13 @@ export async function storeChunks(
     parts: ServerParts,
     caller: Caller,
     chunks: ParcelPart<ChunkHead>[],
-): Promise<(object | RefusedItem)[]> {
+): Promise<(StoredChunk | RefusedItem)[]> {
     if (chunks.length > MAX_BATCH_ITEMS) {
         throw new Refusal('over_limit', `Send at most ${MAX_BATCH_ITEMS} files in one request`);
     }
     const { db } = parts;
     const records = await readAll(
-        db.firestore,
+        db,
         chunks.map(({ head }) => db.blobs.doc(head.uploadId)),
     );
     await touchBlobs(
@@ -42,6 +46,7 @@ export async function storeChunks(
         }
         const store = blobStoreOf(parts, blob);
         await store.putChunk(await store.begin(blob.id, blob.sizeBytes), head.index, bytes, head.digest);
-        return {};
+        if (blob.sizeBytes > CHUNK_BYTES) return {};
+        return { receipt: receiptFor(blob, await checksumOf([head.digest], sha256)) };
     });
 }
