@@ -119,7 +119,8 @@ test('on a desktop an admin finds one of 500 users, edits and removes things, an
     const ann = await company.addUser('ann', {
         name: 'Zoë Annabella Montgomery-Featherstonehaugh of the Northern Office',
     });
-    const template = await ann.stored();
+    // As version 1.0 stored them.
+    const { sortKey: _sortKey, searchKeys: _searchKeys, ...template } = await ann.stored();
     const batch = stack.db.firestore.batch();
     for (let number = 1; number <= 498; number += 1) {
         const id = randomUUID();

@@ -42,6 +42,14 @@ const aUserAfter = (name: CallName) => async (office: Office) => {
 };
 
 export const ADMIN_ROWS: CallRow[] = [
+    { name: 'countUsers', ...ANY_ADMIN, input: ({ teamId }) => ({ groupId: teamId }), inertIds: ['groupId'] },
+    {
+        name: 'searchUsers',
+        ...ANY_ADMIN,
+        input: ({ teamId }) => ({ query: 'owner', groupId: teamId }),
+        inertIds: ['groupId'],
+    },
+    { name: 'countGroupMembers', ...ANY_ADMIN },
     { name: 'createUser', ...OUR_ADMIN, input: userForm, creates: true },
     { name: 'updateUser', ...OUR_ADMIN, input: userEdit },
     {

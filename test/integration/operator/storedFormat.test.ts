@@ -1,6 +1,6 @@
 import { trashQuery } from '@stowgate/client';
 import { sweep } from '@stowgate/server/jobs/sweep';
-import { parseDocument } from '@stowgate/shared';
+import { parseDocument, userConditions } from '@stowgate/shared';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 import { contentOf, loadFixture, startFixtureStack, storedDocuments } from '../../storedFormat/fixture';
@@ -81,13 +81,18 @@ describe.each(['format-1'])('what was stored as %s', (name) => {
         await expectContent({ ...facts.unfinished, fileId });
     });
 
-    test('shows its history to the admin', async () => {
+    test('shows its history and its users to the admin', async () => {
         const admin = await signedInClient(stack, facts.admin.login, facts.admin.device);
         const rows = await admin.readQuery({
             collection: 'auditEvents',
             where: [['companyId', '==', facts.companyId]],
         });
         expect(rows.map(({ action }) => action)).toContain('Created company');
+
+        const { count } = await admin.call('countUsers', {});
+        const where = userConditions(facts.companyId);
+        expect(await admin.readQuery({ collection: 'users', where, orderBy: ['sortKey', 'asc'] })).toHaveLength(count);
+        expect((await admin.call('searchUsers', { query: 'ann' })).userIds).toEqual([facts.ann.id]);
     });
 
     test('is still sound after all that and a sweep', async () => {

@@ -1,6 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ComponentProps, type ReactElement } from 'react';
 
 import { colors } from '../styles/tokens';
+import { Awaiting } from './EmptyState';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 import { SearchField } from './SearchField';
@@ -17,6 +18,8 @@ interface ChoiceSheetProps<Value> {
     value?: Value;
     onChange: (value: Value) => void;
     onClose: () => void;
+    /** For a list too long to hand in. `choices` is then what the caller has found for the search. */
+    finder?: { onSearch: (search: string) => void; hasMore: boolean; awaited?: ComponentProps<typeof Awaiting> };
 }
 
 export function ChoiceSheet<Value>({
@@ -25,14 +28,24 @@ export function ChoiceSheet<Value>({
     value,
     onChange,
     onClose,
+    finder,
 }: ChoiceSheetProps<Value>): ReactElement {
     const [search, setSearch] = useState('');
     const wanted = search.trim().toLowerCase();
-    const matches = choices.filter((choice) => `${choice.label} ${choice.detail ?? ''}`.toLowerCase().includes(wanted));
+    const matches = finder
+        ? choices
+        : choices.filter((choice) => `${choice.label} ${choice.detail ?? ''}`.toLowerCase().includes(wanted));
+    const hasMore = finder?.hasMore || matches.length > MAX_SHOWN_CHOICES;
+
+    function type(text: string): void {
+        setSearch(text);
+        finder?.onSearch(text);
+    }
+
     return (
         <Sheet title={label} onClose={onClose}>
-            {choices.length >= SEARCH_FROM_CHOICES && (
-                <SearchField label="Search" value={search} onChange={setSearch} />
+            {(choices.length >= SEARCH_FROM_CHOICES || search !== '') && (
+                <SearchField label="Search" value={search} onChange={type} />
             )}
             {matches.slice(0, MAX_SHOWN_CHOICES).map((choice, index) => (
                 <ListRow
@@ -46,7 +59,8 @@ export function ChoiceSheet<Value>({
                     }}
                 />
             ))}
-            {(matches.length === 0 || matches.length > MAX_SHOWN_CHOICES) && (
+            {finder?.awaited && <Awaiting {...finder.awaited} />}
+            {!finder?.awaited && (matches.length === 0 || hasMore) && (
                 <Words size="label" color="secondary" centered>
                     {matches.length === 0 ? 'Nothing to choose from' : 'Search to see the rest'}
                 </Words>

@@ -1,3 +1,4 @@
+import { sweepUsers } from '../features/admin/application/giveUsersKeys';
 import { sweepFiles } from '../features/files/application/sweepFiles';
 import { sweepLinks } from '../features/links/application/sweepLinks';
 import { sweepRelay } from '../features/relay/application/sweepRelay';
@@ -6,7 +7,7 @@ import { sweepBlobs } from '../features/blobs/application/sweepBlobs';
 import type { ServerParts } from '../parts';
 
 // Blobs go last, to remove what the others have just marked dead.
-const CHORES = [sweepReports, sweepLinks, sweepRelay, sweepFiles, sweepBlobs];
+const CHORES = [sweepUsers, sweepReports, sweepLinks, sweepRelay, sweepFiles, sweepBlobs];
 
 /** A chore that fails does not hold up the others, but fails the run so that it is noticed. */
 export async function sweep(parts: ServerParts): Promise<void> {

@@ -2,8 +2,9 @@ import { z } from 'zod';
 
 import { pastedRangesSchema, policySchema } from '../company';
 import { defineCall, idSchema, labelSchema, momentSchema, nothing } from '../core';
-import { entryNameSchema, folderMemberSchema } from '../files';
+import { entryNameSchema, folderMemberSchema, searchQuerySchema } from '../files';
 import { passwordSchema, type Device } from '../session';
+import { userFilterSchema } from './userLists';
 import { newUserSchema, userEditSchema } from './users';
 
 export const MAX_DEVICES_A_DECISION = 200;
@@ -72,6 +73,15 @@ const networkPreviewSchema = z.object({
 export type NetworkPreview = z.output<typeof networkPreviewSchema>;
 
 export const adminCalls = {
+    /** Counting everyone also gives keys to those who lack them, so that lists and searches are whole from then on. */
+    countUsers: defineCall('admin', userFilterSchema, z.object({ count: z.int() })),
+    /** By name. With `more`, there may be other matches, and a longer query would find them. */
+    searchUsers: defineCall(
+        'admin',
+        userFilterSchema.extend({ query: searchQuerySchema }),
+        z.object({ userIds: z.array(idSchema), more: z.boolean() }),
+    ),
+    countGroupMembers: defineCall('admin', nothing, z.object({ byGroupId: z.record(idSchema, z.int()) })),
     createUser: defineCall('admin', newUserSchema, z.void()),
     updateUser: defineCall('admin', userEditSchema.strict(), z.void()),
     resetPassword: defineCall('admin', passwordResetSchema, z.void()),

@@ -1,3 +1,4 @@
 export * from './calls';
 export * from './generatePassword';
+export * from './userLists';
 export * from './users';

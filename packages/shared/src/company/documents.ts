@@ -80,6 +80,9 @@ const userSchema = z.object({
     passwordResetAt: momentSchema.nullable(),
     secondFactorResetAt: momentSchema.nullable(),
     authUid: z.string(),
+    /** These two follow from the name, user ID and e-mail. Version 1.0 did not store them. */
+    sortKey: z.string().optional(),
+    searchKeys: z.array(z.string()).optional(),
     createdAt: momentSchema,
 });
 export type User = z.output<typeof userSchema>;

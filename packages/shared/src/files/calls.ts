@@ -9,6 +9,8 @@ import { unfinishedUploadSchema, uploadedSchema, uploadRequestSchema } from './u
 
 const MAX_QUERY_LENGTH = 255;
 
+export const searchQuerySchema = z.string().max(MAX_QUERY_LENGTH, `Use at most ${MAX_QUERY_LENGTH} characters`);
+
 /** Where an item now is, and under which name: it is numbered if its own was taken. */
 const placedSchema = z.object({ folderId: idSchema, name: z.string() });
 export type Placed = z.output<typeof placedSchema>;
@@ -91,7 +93,7 @@ export const fileCalls = {
     /** With `more`, there may be other matches, and a longer query would find them. */
     searchEntries: defineCall(
         'member',
-        z.object({ query: z.string().max(MAX_QUERY_LENGTH, `Use at most ${MAX_QUERY_LENGTH} characters`) }),
+        z.object({ query: searchQuerySchema }),
         z.object({ hits: z.array(searchHitSchema), more: z.boolean() }),
     ),
 };

@@ -1,8 +1,9 @@
 import type { Company, FolderAccess, Group, User } from '@stowgate/shared';
-import { useCallback, useEffect, useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
 import { Splash } from '../../components/Splash';
+import { asRefusal } from './errors';
 import { useLiveDocument, useLiveQuery } from './liveData';
 import { requiredContext } from './requiredContext';
 import { useClient } from './services';
@@ -23,11 +24,22 @@ export interface Account {
 const [AccountContext, useAccount] = requiredContext<Account>('Account');
 export { useAccount };
 
+/** The token names the company a round trip before the user's document does, so a failure here costs only that. */
+function useClaimedCompanyId(): string | undefined {
+    const { session } = useClient();
+    const [companyId, setCompanyId] = useState<string>();
+    useEffect(() => {
+        session.claims().then((claims) => setCompanyId(claims.companyId), asRefusal);
+    }, [session]);
+    return companyId;
+}
+
 export function AccountProvider({ userId, children }: PropsWithChildren<{ userId: string }>): ReactElement {
     const client = useClient();
     const user = useLiveDocument('users', userId);
     const groupId = user.document?.groupId;
-    const company = useLiveDocument('companies', user.document?.companyId);
+    const claimedCompanyId = useClaimedCompanyId();
+    const company = useLiveDocument('companies', user.document?.companyId ?? claimedCompanyId);
     const group = useLiveDocument('groups', groupId);
     const principalIds = groupId ? [userId, groupId] : [userId];
     const grants = useLiveQuery(

@@ -4,6 +4,9 @@ import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { asRefusal } from './errors';
 import { useClient, useOnline } from './services';
 
+/** How long a search waits for the next key before it asks. */
+export const TYPING_PAUSE_MS = 250;
+
 export interface Answer<Output> {
     /** Null until the server has answered this input. */
     answer: Output | null;

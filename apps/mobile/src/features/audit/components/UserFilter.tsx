@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useLiveDocument } from '../../../app/state/liveData';
 import { Chip } from '../../../components/Chip';
 import { ChoiceSheet } from '../../../components/ChoiceSheet';
-import { useUsers } from '../../console/hooks/companyLists';
+import { useUserList } from '../../console/hooks/userLists';
 
 const EVERYONE = 'All users';
 
@@ -26,13 +26,16 @@ export function UserFilter(props: UserFilterProps): ReactElement {
 
 /** Apart from the chip, so that the staff list is read only when someone opens it. */
 function UserChoices({ userId, ...sheet }: UserFilterProps & { onClose: () => void }): ReactElement {
-    const users = (useUsers().rows ?? []).map(({ id, name, loginId }) => ({ value: id, label: name, detail: loginId }));
+    const [search, onSearch] = useState('');
+    const { rows, error, retry, loadMore } = useUserList(search);
+    const users = (rows ?? []).map(({ id, name, loginId }) => ({ value: id, label: name, detail: loginId }));
     return (
         <ChoiceSheet
             {...sheet}
             label="User"
             value={userId}
-            choices={[{ value: undefined, label: EVERYONE }, ...users]}
+            choices={search.trim() ? users : [{ value: undefined, label: EVERYONE }, ...users]}
+            finder={{ onSearch, hasMore: loadMore !== undefined, awaited: rows ? undefined : { error, retry } }}
         />
     );
 }

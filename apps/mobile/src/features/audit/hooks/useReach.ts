@@ -1,8 +1,12 @@
 import type { Folder, User } from '@stowgate/shared';
+import { useMemo } from 'react';
 
 import { useLiveDocument } from '../../../app/state/liveData';
 import type { LiveRows } from '../../../app/state/liveRows';
-import { combined, useCompanyRows, useGroups, useSharedFolders, useUsers } from '../../console/hooks/companyLists';
+import { byId, sortedByName } from '../../console/domain/lists';
+import { idsOf } from '../../console/domain/members';
+import { combined, useCompanyRows, useGroups, useSharedFolders } from '../../console/hooks/companyLists';
+import { useUsersAmong } from '../../console/hooks/userLists';
 import { reachOf, type Reach } from '../domain/reach';
 
 export function useFoldersReachedBy(userId: string): { user: User | undefined; source: LiveRows<Folder & Reach> } {
@@ -20,7 +24,7 @@ export function useFoldersReachedBy(userId: string): { user: User | undefined; s
     const rows = user && grants.rows && groups.rows && reached;
     return {
         user: user ?? undefined,
-        source: combined([grants, groups, folders, { rows: null, error, retry }], rows ?? null),
+        source: combined([grants, groups, folders, { error, retry }], rows ?? null),
     };
 }
 
@@ -28,14 +32,19 @@ export function useUsersReaching(folderId: string): { folder: Folder | undefined
     const { document: folder, error, retry } = useLiveDocument('folders', folderId);
     const grants = useCompanyRows('folderAccess', [['folderId', '==', folderId]]);
     const groups = useGroups();
-    const users = useUsers();
-    const reaching = users.rows?.flatMap((user) => {
+    const named = useUsersAmong(folderId, 'id', grants.rows ? idsOf('user', grants.rows) : undefined);
+    const grouped = useUsersAmong(folderId, 'groupId', grants.rows ? idsOf('group', grants.rows) : undefined);
+    const users = useMemo(
+        () => named.rows && grouped.rows && sortedByName([...byId([...named.rows, ...grouped.rows]).values()]),
+        [named.rows, grouped.rows],
+    );
+    const reaching = users?.flatMap((user) => {
         const reach = reachOf(user, grants.rows ?? [], groups.rows ?? []);
         return reach ? { ...user, ...reach } : [];
     });
     const rows = folder && grants.rows && groups.rows && reaching;
     return {
         folder: folder ?? undefined,
-        source: combined([grants, groups, users, { rows: null, error, retry }], rows ?? null),
+        source: combined([grants, groups, named, grouped, { error, retry }], rows ?? null),
     };
 }

@@ -7,7 +7,8 @@ import { DataList } from '../../../components/DataList';
 import { EmptyState } from '../../../components/EmptyState';
 import { ListRow } from '../../../components/ListRow';
 import { Page } from '../../../components/Page';
-import { combined, useUsers } from '../../console/hooks/companyLists';
+import { combined } from '../../console/hooks/companyLists';
+import { useActiveUsers } from '../hooks/useActiveUsers';
 import { useDashboard } from '../hooks/useDashboard';
 
 const ICON = 'account-multiple-outline';
@@ -15,9 +16,7 @@ const ICON = 'account-multiple-outline';
 export function ActiveUsersPage(): ReactElement {
     const { push } = useAppNavigation();
     const { answer, error, retry } = useDashboard();
-    const users = useUsers();
-    const activeIds = new Set(answer?.userIds);
-    const active = answer && users.rows && users.rows.filter(({ id }) => activeIds.has(id));
+    const users = useActiveUsers(answer?.userIds);
     const from = answer?.from.toISOString();
     return (
         <Page
@@ -29,7 +28,7 @@ export function ActiveUsersPage(): ReactElement {
             narrow
         >
             <DataList
-                source={combined([users, { rows: null, error, retry }], active)}
+                source={{ ...users, ...combined([users, { error, retry }], users.rows) }}
                 empty={<EmptyState icon={ICON} message="No records in this period" />}
                 renderRow={({ id: userId, name, loginId }) => (
                     <ListRow

@@ -11,21 +11,25 @@ import { Segmented } from '../../../components/Segmented';
 import { Words } from '../../../components/Words';
 import { space } from '../../../styles/tokens';
 import { choicesOf } from '../domain/choices';
-import { matchingPrincipals, type Principal } from '../domain/members';
+import { matchingPrincipals, principalsOf, type Principal } from '../domain/members';
+import { combined, useGroups } from '../hooks/companyLists';
+import { useUserList } from '../hooks/userLists';
 import type { Membership } from '../hooks/useSharedFolderForm';
 import { ShortList } from './ShortList';
 
 /** Adds any number of groups and users with one right. The search and the buttons stay put while the list scrolls. */
-export function MemberPicker({
-    principals,
-    rights,
-    setRight,
-    onClose,
-}: Membership & { onClose: () => void }): ReactElement {
+export function MemberPicker({ rights, setRight, onClose }: Membership & { onClose: () => void }): ReactElement {
     const [search, setSearch] = useState('');
     const [right, chooseRight] = useState<Right>('view');
     const [chosen, setChosen] = useState<Principal[]>([]);
-    const candidates = (principals.rows ?? []).filter(({ id, hasLeft }) => !hasLeft && !rights.has(id));
+    const groups = useGroups();
+    const users = useUserList(search);
+    const candidates =
+        groups.rows &&
+        users.rows &&
+        [...matchingPrincipals(principalsOf(groups.rows, []), search), ...principalsOf([], users.rows)].filter(
+            ({ id, hasLeft }) => !hasLeft && !rights.has(id),
+        );
 
     function candidateRow(candidate: Principal): ReactElement {
         const { name, detail, icon, tone } = candidate;
@@ -50,7 +54,7 @@ export function MemberPicker({
             </View>
             <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag" style={styles.list}>
                 <ShortList
-                    source={{ ...principals, rows: matchingPrincipals(candidates, search) }}
+                    source={{ ...combined([groups, users], candidates), loadMore: users.loadMore }}
                     empty={search ? 'No group or user matches' : 'Every group and user is already a member'}
                     renderRow={candidateRow}
                 />

@@ -22,22 +22,29 @@ export function ShortList<Item extends { id: string }>({
     renderRow,
 }: ShortListProps<Item>): ReactElement {
     const [limit, setLimit] = useState(FIRST_ROWS);
-    const { rows, error, retry } = source;
+    const { rows, error, retry, loadMore } = source;
     if (!rows) return <Awaiting error={error} retry={retry} />;
+    const hidden = rows.length - limit;
+
+    function showMore(): void {
+        if (hidden < limit) loadMore?.();
+        if (hidden >= 0) setLimit(limit * 2);
+    }
+
     return (
         <>
             {rows.slice(0, limit).map((item) => (
                 <Fragment key={item.id}>{renderRow(item)}</Fragment>
             ))}
-            {rows.length > limit && (
+            {(hidden > 0 || loadMore) && (
                 <Button
-                    label={`Show more (${rows.length - limit})`}
+                    label={loadMore ? 'Show more' : `Show more (${hidden})`}
                     kind="quiet"
                     compact
-                    onPress={() => setLimit(limit * 2)}
+                    onPress={showMore}
                 />
             )}
-            {rows.length === 0 && (
+            {rows.length === 0 && !loadMore && (
                 <Words size="label" color="secondary" style={styles.empty}>
                     {empty}
                 </Words>

@@ -40,6 +40,10 @@ function userPrincipal({ id, name, loginId, role, status }: User): Principal {
     return { id, name, type: 'user', detail: detail.filter(Boolean).join(' · '), ...ROLE_TILES[role], hasLeft };
 }
 
+export function idsOf(type: Principal['type'], members: FolderMember[]): string[] {
+    return members.flatMap(({ principalType, principalId }) => (principalType === type ? principalId : []));
+}
+
 export function changesGiving(whom: Principal[], right: Right | null): MemberChanges {
     return Object.fromEntries(
         whom.map(({ id, type }) => [id, right && { principalType: type, principalId: id, right }]),

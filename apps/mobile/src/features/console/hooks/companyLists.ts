@@ -1,5 +1,5 @@
 import type { Condition } from '@stowgate/client';
-import type { DocumentOf, Folder, Group, NetworkSite, User } from '@stowgate/shared';
+import type { DocumentOf, Folder, Group, NetworkSite } from '@stowgate/shared';
 import { useMemo } from 'react';
 
 import { useAccount } from '../../../app/state/account';
@@ -7,7 +7,7 @@ import { useLiveQuery, type LiveDocument } from '../../../app/state/liveData';
 import type { LiveRows } from '../../../app/state/liveRows';
 import { sortedByName } from '../domain/lists';
 
-type CompanyCollection = 'users' | 'groups' | 'folders' | 'folderAccess' | 'devices' | 'networkSites';
+type CompanyCollection = 'groups' | 'folders' | 'folderAccess' | 'devices' | 'networkSites';
 
 /** Rules let an admin list a collection only through a query that names the company. */
 export function useCompanyRows<Name extends CompanyCollection>(
@@ -18,13 +18,8 @@ export function useCompanyRows<Name extends CompanyCollection>(
     return useLiveQuery({ collection, where: [ofCompany, ...where] });
 }
 
-function useSorted<Item extends { name: string }>({ rows, ...source }: LiveRows<Item>): LiveRows<Item> {
+export function useSorted<Item extends { name: string }>({ rows, ...source }: LiveRows<Item>): LiveRows<Item> {
     return { ...source, rows: useMemo(() => rows && sortedByName(rows), [rows]) };
-}
-
-/** All of them, because Firestore cannot search inside names. Screens that are open together share one listener. */
-export function useUsers(): LiveRows<User> {
-    return useSorted(useCompanyRows('users'));
 }
 
 export function useGroups(): LiveRows<Group> {
@@ -45,7 +40,7 @@ export function useSharedFolders(): LiveRows<Folder> {
 }
 
 /** Rows worked out from several lists. They fail when any of those does, and a retry asks for them all. */
-export function combined<Row>(sources: LiveRows<unknown>[], rows: Row[] | null): LiveRows<Row> {
+export function combined<Row>(sources: Omit<LiveRows<unknown>, 'rows'>[], rows: Row[] | null): LiveRows<Row> {
     return {
         rows,
         error: sources.find(({ error }) => error)?.error ?? null,

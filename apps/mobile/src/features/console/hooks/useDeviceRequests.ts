@@ -4,7 +4,8 @@ import { useMemo } from 'react';
 
 import type { LiveRows } from '../../../app/state/liveRows';
 import { byId } from '../domain/lists';
-import { combined, useCompanyRows, useUsers } from './companyLists';
+import { combined, useCompanyRows } from './companyLists';
+import { useUsersAmong } from './userLists';
 
 export interface DeviceRequest extends Device {
     owner: string;
@@ -13,7 +14,11 @@ export interface DeviceRequest extends Device {
 /** Oldest first, so that a new request never slides under a finger that was about to approve another. */
 export function useDeviceRequests(): LiveRows<DeviceRequest> {
     const pending = useCompanyRows('devices', [['state', '==', 'pending']]);
-    const users = useUsers();
+    const users = useUsersAmong(
+        'deviceRequests',
+        'id',
+        pending.rows?.map(({ userId }) => userId),
+    );
     const rows = useMemo(() => {
         if (!pending.rows || !users.rows) return null;
         const usersById = byId(users.rows);

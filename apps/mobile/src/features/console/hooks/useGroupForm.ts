@@ -3,7 +3,8 @@ import { countOf, groupFormSchema, type CallInput, type FolderAccess, type Group
 import { useAppNavigation } from '../../../app/navigation/hooks';
 import type { SchemaForm } from '../../../app/state/useSchemaForm';
 import type { Removal } from '../domain/removal';
-import { useCompanyRows, useUsers } from './companyLists';
+import { useCompanyRows } from './companyLists';
+import { useAnswerOnReturn } from './useAnswerOnReturn';
 import { useEditor } from './useEditor';
 import { useLiveForm } from './useLiveForm';
 
@@ -22,7 +23,7 @@ export function useGroupForm(group: Group | null): GroupFormModel {
     const navigation = useAppNavigation();
     const { id: groupId, finishWith } = useEditor(group);
     const { name, canCreateLink, canCreateFolder } = group ?? NEW_GROUP;
-    const memberCount = useUsers().rows?.filter((user) => user.groupId === groupId).length;
+    const memberCount = useAnswerOnReturn('countGroupMembers', group && {}).answer?.byGroupId[groupId];
     const members = memberCount === undefined ? undefined : countOf(memberCount, 'member');
     const grants = useCompanyRows('folderAccess', [['principalId', '==', groupId]]).rows ?? [];
     const folderNames = grants.map(({ folderName }) => folderName).join(', ');

@@ -2,10 +2,11 @@ import { countOf, type Group } from '@stowgate/shared';
 
 import { useAppNavigation } from '../../../app/navigation/hooks';
 import type { LiveRows } from '../../../app/state/liveRows';
-import { countBy } from '../domain/lists';
-import { combined, useGroups, useUsers } from './companyLists';
+import { combined, useGroups } from './companyLists';
+import { useAnswerOnReturn } from './useAnswerOnReturn';
 
 export interface GroupRow extends Group {
+    /** Empty until they have been counted. */
     members: string;
 }
 
@@ -18,12 +19,12 @@ interface GroupsPageModel {
 export function useGroupsPage(): GroupsPageModel {
     const navigation = useAppNavigation();
     const groups = useGroups();
-    const users = useUsers();
-    const memberCount = countBy(users.rows ?? [], ({ groupId }) => groupId);
-    const rows =
-        users.rows && groups.rows?.map((group) => ({ ...group, members: countOf(memberCount(group.id), 'member') }));
+    const counts = useAnswerOnReturn('countGroupMembers', {});
+    const membersOf = ({ id }: Group): string =>
+        counts.answer ? countOf(counts.answer.byGroupId[id] ?? 0, 'member') : '';
+    const rows = groups.rows?.map((group) => ({ ...group, members: membersOf(group) }));
     return {
-        groups: combined([groups, users], rows ?? null),
+        groups: combined([groups, counts], rows ?? null),
         open: ({ id }) => navigation.navigate('EditGroup', { groupId: id }),
         add: () => navigation.navigate('NewGroup'),
     };

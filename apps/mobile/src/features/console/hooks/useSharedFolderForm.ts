@@ -10,18 +10,19 @@ import { useLiveQuery } from '../../../app/state/liveData';
 import type { LiveRows } from '../../../app/state/liveRows';
 import { useClient } from '../../../app/state/services';
 import type { SchemaForm } from '../../../app/state/useSchemaForm';
-import { changesGiving, membersAfter, principalsOf, type Principal } from '../domain/members';
+import { changesGiving, idsOf, membersAfter, principalsOf, type Principal } from '../domain/members';
 import type { Removal } from '../domain/removal';
-import { combined, useGroups, useUsers } from './companyLists';
+import { combined, useGroups } from './companyLists';
 import { useEditor } from './useEditor';
 import { useLiveForm } from './useLiveForm';
+import { useUsersAmong } from './userLists';
 
 const formSchema = sharedFolderFormSchema
     .pick({ name: true })
     .extend({ changes: z.record(z.string(), folderMemberSchema.nullable()) });
 
 export interface Membership {
-    /** Every group and user, members or not. */
+    /** Every group, and the users who are members. */
     principals: LiveRows<Principal>;
     rights: Map<string, Right>;
     /** Null removes them. */
@@ -39,7 +40,6 @@ export function useSharedFolderForm(folder: Folder | null): SharedFolderFormMode
     const navigation = useAppNavigation();
     const client = useClient();
     const { id: folderId, finishWith } = useEditor(folder);
-    const users = useUsers();
     const groups = useGroups();
     const grantsQuery: QuerySpec<'folderAccess'> = {
         collection: 'folderAccess',
@@ -56,6 +56,8 @@ export function useSharedFolderForm(folder: Folder | null): SharedFolderFormMode
         await finishWith('saveSharedFolder', { folderId, name, members }, 'Shared folder saved');
     });
     const { value: changes, onChange } = useController({ control: form.control, name: 'changes' }).field;
+    const members = membersAfter(grants.rows ?? [], changes);
+    const users = useUsersAmong(folderId, 'id', grants.rows ? idsOf('user', members) : undefined);
     const principals = useMemo(
         () => groups.rows && users.rows && principalsOf(groups.rows, users.rows),
         [groups.rows, users.rows],
@@ -65,9 +67,7 @@ export function useSharedFolderForm(folder: Folder | null): SharedFolderFormMode
         form,
         membership: {
             principals: combined([users, groups, grants], grants.rows && principals),
-            rights: new Map(
-                membersAfter(grants.rows ?? [], changes).map((member) => [member.principalId, member.right]),
-            ),
+            rights: new Map(members.map((member) => [member.principalId, member.right])),
             setRight: (whom, right) => onChange({ ...changes, ...changesGiving(whom, right) }),
         },
         removal: folder && {

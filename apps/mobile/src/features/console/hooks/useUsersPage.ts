@@ -1,26 +1,18 @@
-import { accountBar, countOf, MINUTE_MS, type User } from '@stowgate/shared';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { accountBar, countOf, MINUTE_MS, USER_KIND_LABELS, type User, type UserKind } from '@stowgate/shared';
+import { useMemo, useState } from 'react';
 
 import { useAppNavigation, useParams } from '../../../app/navigation/hooks';
-import type { LiveRows } from '../../../app/state/liveRows';
+import type { PagedRows } from '../../../app/state/liveData';
 import { useNow } from '../../../app/state/useNow';
 import type { PillProps } from '../../../components/Pill';
 import type { ChooserProps } from '../../../components/Segmented';
-import { byId, searched } from '../domain/lists';
+import { choicesOf } from '../domain/choices';
+import { byId } from '../domain/lists';
 import { standingOf } from '../domain/userWording';
-import { combined, useGroups, useUsers } from './companyLists';
+import { combined, useGroups } from './companyLists';
+import { useUserList } from './userLists';
 
-const KINDS = {
-    Everyone: () => true,
-    Admins: ({ role }) => role === 'admin',
-    Guests: ({ role }) => role === 'guest',
-    Locked: ({ status }) => status === 'locked',
-    Deactivated: ({ status }) => status === 'deactivated',
-    'No second factor': ({ hasSecondFactor, status }) => !hasSecondFactor && status !== 'deactivated',
-} satisfies Record<string, (user: User) => boolean>;
-type Kind = keyof typeof KINDS;
-
-const KIND_CHOICES = (Object.keys(KINDS) as Kind[]).map((kind) => ({ value: kind, label: kind }));
+const KIND_CHOICES = [{ value: undefined, label: 'Everyone' }, ...choicesOf(USER_KIND_LABELS)];
 
 export interface UserRow extends User {
     groupName: string;
@@ -29,11 +21,11 @@ export interface UserRow extends User {
 }
 
 interface UsersPageModel {
-    users: LiveRows<UserRow>;
+    users: PagedRows<UserRow>;
     summary: string | undefined;
     search: string;
     setSearch: (search: string) => void;
-    kindFilter: ChooserProps<Kind>;
+    kindFilter: ChooserProps<UserKind | undefined>;
     /** Undefined is every group, and null is none. */
     groupFilter: ChooserProps<string | null | undefined>;
     open: (user: User) => void;
@@ -44,37 +36,33 @@ interface UsersPageModel {
 export function useUsersPage(): UsersPageModel {
     const navigation = useAppNavigation();
     const now = useNow(MINUTE_MS);
-    const users = useUsers();
     const groups = useGroups();
     const [search, setSearch] = useState('');
-    const [kind, setKind] = useState<Kind>('Everyone');
+    const [kind, setKind] = useState<UserKind>();
     const [groupId, setGroupId] = useState<string | null | undefined>(useParams<'Users'>()?.groupId);
-    const wanted = useDeferredValue(search);
+    const users = useUserList(search, { kind, groupId });
 
     const rows = useMemo(() => {
         if (!users.rows || !groups.rows) return null;
         const groupsById = byId(groups.rows);
-        const chosen = users.rows
-            .filter(KINDS[kind])
-            .filter((user) => groupId === undefined || user.groupId === groupId);
-        return searched(chosen, wanted, ({ name, loginId, email }) => `${name} ${loginId} ${email}`).map((user) => ({
+        return users.rows.map((user) => ({
             ...user,
             groupName: groupsById.get(user.groupId ?? '')?.name ?? 'No group',
             standing: standingOf(user, now),
             isBarred: accountBar(user, now) !== null,
         }));
-    }, [users.rows, groups.rows, kind, groupId, wanted, now]);
+    }, [users.rows, groups.rows, now]);
 
-    const total = users.rows?.length ?? 0;
-    const shown = rows && rows.length < total ? `${rows.length} of ` : '';
+    const { total, matching, isCut, loadMore } = users;
+    const shown = matching === total ? '' : `${isCut ? 'First ' : ''}${matching?.toLocaleString('en')} of `;
     const groupChoices = [
         { value: undefined, label: 'All groups' },
         { value: null, label: 'No group' },
         ...(groups.rows ?? []).map(({ id, name }) => ({ value: id, label: name })),
     ];
     return {
-        users: combined([users, groups], rows),
-        summary: rows ? shown + countOf(total, 'user') : undefined,
+        users: { ...combined([users, groups], rows), loadMore },
+        summary: total === undefined || matching === undefined ? undefined : shown + countOf(total, 'user'),
         search,
         setSearch,
         kindFilter: { label: 'Show', choices: KIND_CHOICES, value: kind, onChange: setKind },

@@ -42,7 +42,7 @@ export function GroupsPage(): ReactElement {
                 row={(group) => ({
                     icon: ICON,
                     title: group.name,
-                    detail: `${group.members} · ${permissionsOf(group)}`,
+                    detail: [group.members, permissionsOf(group)].filter(Boolean).join(' · '),
                 })}
                 onOpen={open}
                 empty={empty}

@@ -7,19 +7,20 @@ import { SharedFolderForm } from '../components/SharedFolderForm';
 import { SiteForm } from '../components/SiteForm';
 import { UserDetail } from '../components/UserDetail';
 import { UserForm } from '../components/UserForm';
-import { itemOf, useGroups, useSharedFolders, useSites, useUsers } from '../hooks/companyLists';
-
-// Each item is taken from its list, which is already live and cached, so it opens at once and offline too.
+import { itemOf, useGroups, useSharedFolders, useSites } from '../hooks/companyLists';
+import { useUser } from '../hooks/userLists';
 
 export function UserDetailPage(): ReactElement {
-    const source = itemOf(useUsers(), useParams<'UserDetail'>().userId);
+    const source = useUser(useParams<'UserDetail'>().userId);
     return <Loaded title="User" source={source} render={(user) => <UserDetail user={user} />} />;
 }
 
 export function EditUserPage(): ReactElement {
-    const source = itemOf(useUsers(), useParams<'EditUser'>().userId);
+    const source = useUser(useParams<'EditUser'>().userId);
     return <Loaded title="User" source={source} render={(user) => <UserForm user={user} />} />;
 }
+
+// These are taken from their lists, which are already live and cached, so they open at once and offline too.
 
 export function EditGroupPage(): ReactElement {
     const source = itemOf(useGroups(), useParams<'EditGroup'>().groupId);

@@ -50,12 +50,18 @@ function Content({ file, plan, enlarged, onToggleSize }: FilePreviewProps<Previe
         />
     );
 
-    if (copy && !failure) {
-        const Preview = plan === 'pdf' ? PdfPreview : ImagePreview;
+    if (plan === 'pdf' && !failure && !awaitsNetwork && !error) {
         return (
-            <Preview file={file} copy={copy} onFailure={setFailure}>
+            <PdfPreview file={file} copy={copy} progress={body()} onFailure={setFailure}>
                 {resize}
-            </Preview>
+            </PdfPreview>
+        );
+    }
+    if (copy && !failure) {
+        return (
+            <ImagePreview file={file} copy={copy} onFailure={setFailure}>
+                {resize}
+            </ImagePreview>
         );
     }
 

@@ -3,15 +3,13 @@ import { useEffect, useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 
 import { useAppNavigation, useParams } from '../../../app/navigation/hooks';
-import { useAnswer } from '../../../app/state/useAnswer';
+import { TYPING_PAUSE_MS, useAnswer } from '../../../app/state/useAnswer';
 import type { RowSource } from '../../../components/DataList';
 import type { MenuItem } from '../../../components/Sheet';
 import { entryOfFile, entryOfFolder, type Entry } from '../domain/entries';
 import { useEntryActions, type EntryActions } from './useEntryActions';
 import { useFileNavigation } from './useFileNavigation';
 import { useRoots } from './useRoots';
-
-const TYPING_PAUSE_MS = 250;
 
 interface Search {
     typed: string;

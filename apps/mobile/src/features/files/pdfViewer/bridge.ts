@@ -24,7 +24,9 @@ export function listenToHost(listener: (message: HostMessage) => void): void {
 
 export function bytesOf(base64: string): Uint8Array {
     const text = atob(base64);
-    return new Uint8Array(text.length).map((_zero, index) => text.charCodeAt(index));
+    const bytes = new Uint8Array(text.length);
+    for (let index = 0; index < bytes.length; index += 1) bytes[index] = text.charCodeAt(index);
+    return bytes;
 }
 
 export async function receiveFile(): Promise<Uint8Array> {

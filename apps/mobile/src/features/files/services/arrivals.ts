@@ -1,12 +1,10 @@
 import { createFolderMaker, type Client, type FolderAddress } from '@stowgate/client';
-import { inGroupsOf, nameKeyOf, type ClashChoice } from '@stowgate/shared';
+import { inGroupsOf, MAX_IN_VALUES, nameKeyOf, type ClashChoice } from '@stowgate/shared';
 
 import { isFile, type Entry } from '../domain/entries';
 import { decideClashes, topEntries, type Incoming, type Named, type NamedEntry } from '../domain/incoming';
 import { contentsOf, readEntries } from './readEntries';
 
-/** Firestore's limit for `in`. */
-const NAMES_PER_QUERY = 30;
 const FOLDERS_READ_AT_ONCE = 10;
 
 export interface Arrival<File> {
@@ -22,7 +20,7 @@ export async function readNamesakes(
 ): Promise<Entry[]> {
     const nameKeys = topEntries(incoming).map(({ name }) => nameKeyOf(name));
     const { folders, files } = contentsOf(address);
-    const reads = inGroupsOf(NAMES_PER_QUERY, [...new Set(nameKeys)]).map((group) =>
+    const reads = inGroupsOf(MAX_IN_VALUES, [...new Set(nameKeys)]).map((group) =>
         readEntries(client, {
             folders: { collection: 'folders', where: [...folders.where, ['nameKey', 'in', group]] },
             files: { collection: 'files', where: [...files.where, ['nameKey', 'in', group]] },

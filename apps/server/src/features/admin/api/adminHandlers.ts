@@ -2,6 +2,7 @@ import type { Handlers } from '../../../api/handlers';
 import { createUsers } from '../application/createUsers';
 import { deactivateUser } from '../application/deactivateUser';
 import { decideDevices } from '../application/decideDevices';
+import { countGroupMembers, countUsers, searchUsers } from '../application/findUsers';
 import { liftBar } from '../application/liftBar';
 import { lockUser } from '../application/lockUser';
 import { previewNetworkPolicy } from '../application/previewNetworkPolicy';
@@ -17,6 +18,9 @@ import { setPolicy } from '../application/setPolicy';
 import { updateUsers } from '../application/updateUsers';
 
 export const adminHandlers = {
+    countUsers,
+    searchUsers,
+    countGroupMembers,
     createUser: (parts, caller, newUser) => createUsers(parts, caller, [newUser]),
     updateUser: (parts, caller, edit) => updateUsers(parts, caller, [edit]),
     resetPassword,

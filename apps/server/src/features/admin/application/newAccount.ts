@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Company, Group, NewUser, User } from '@stowgate/shared';
+import { userKeys, type Company, type Group, type NewUser, type User } from '@stowgate/shared';
 
 import { hashPassword } from '../../../infrastructure/passwordHash';
 import type { ServerParts } from '../../../parts';
@@ -22,6 +22,7 @@ export async function prepareAccount({ clock }: ServerParts, company: Company, n
     const now = clock.now();
     const user: User = {
         ...profile,
+        ...userKeys(profile),
         id: userId,
         companyId: company.id,
         myBoxId: randomUUID(),

@@ -1,4 +1,4 @@
-import { accountBar, loginNameId, Refusal, type Profile, type User, type UserEdit } from '@stowgate/shared';
+import { accountBar, loginNameId, Refusal, userKeys, type Profile, type User, type UserEdit } from '@stowgate/shared';
 
 import type { Caller } from '../../../api/caller';
 import { readAll } from '../../../infrastructure/database';
@@ -41,7 +41,7 @@ export function updateUsers(parts: ServerParts, caller: Caller, edits: UserEdit[
                 transaction.delete(db.loginNames.doc(loginNameId(company.id, before.loginId)));
                 claimLoginId(parts, change, after);
             }
-            transaction.update(db.users.doc(after.id), profile);
+            transaction.update(db.users.doc(after.id), { ...profile, ...userKeys(profile) });
             change.log({ area: 'users', action: 'Edited user', ...target(after), ...changed });
         }
     });
