@@ -17,6 +17,11 @@ export async function connectSignedIn(): Promise<CallClient> {
     throw await whySignedOut(client, login.sessionId).finally(() => client.close());
 }
 
+export async function connectLive(): Promise<Client> {
+    const [client, { goLive }] = await Promise.all([connectSignedIn(), import('@stowgate/client/live')]);
+    return goLive(client);
+}
+
 /** Firebase drops a user without saying why, and at start-up does so after a passing fault too. */
 export async function whySignedOut(client: CallClient, sessionId: string): Promise<Refusal> {
     const { endedBy } = await client.call('whySessionEnded', { sessionId });

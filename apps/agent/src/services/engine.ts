@@ -1,11 +1,12 @@
-import { createHash, randomUUID, subtle } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import type { FileHandle } from 'node:fs/promises';
 
 import { createTransferEngine, type CallClient, type TransferEngine, type TransferPlatform } from '@stowgate/client';
-import { CHUNK_BYTES, createChunkBuffers, Refusal } from '@stowgate/shared';
+import { createChunkBuffers, Refusal } from '@stowgate/shared';
 
 import { systemReason } from '../app/errors';
 import { chunkFetch } from './chunkFetch';
+import { hashInThread } from './hashInThread';
 
 const buffers = createChunkBuffers();
 
@@ -13,6 +14,7 @@ export const PC_PLATFORM: TransferPlatform = {
     chunksInFlight: 4,
     randomId: randomUUID,
     sha256,
+    hashInThread,
     fetch: chunkFetch,
     buffers,
 };
@@ -21,10 +23,9 @@ export function engineFor(client: CallClient): TransferEngine {
     return createTransferEngine(client, PC_PLATFORM);
 }
 
-/** Web Crypto works on other threads, but the trip there costs more than hashing a small file does. */
-export async function sha256(bytes: Uint8Array): Promise<Uint8Array> {
-    if (bytes.length < CHUNK_BYTES) return createHash('sha256').update(bytes).digest();
-    return new Uint8Array(await subtle.digest('SHA-256', bytes));
+/** Not Web Crypto, whose copy of a chunk costs this thread as much as hashing it. */
+export function sha256(bytes: Uint8Array): Promise<Uint8Array> {
+    return Promise.resolve(createHash('sha256').update(bytes).digest());
 }
 
 /** Gives fewer bytes only where the file ends sooner. */

@@ -1,11 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { Client } from '@stowgate/client';
-import { goLive } from '@stowgate/client/live';
 import { isRefusal, type Refusal, type RefusalCode } from '@stowgate/shared';
 
 import { printNote } from '../terminal/output';
-import { connectSignedIn, whySignedOut } from './connection';
+import { connectLive, whySignedOut } from './connection';
 
 const RECONNECT_AFTER_MS = 12_000;
 const GOODBYE_WITHIN_MS = 3_000;
@@ -42,7 +41,7 @@ async function reconnectUntil(stopped: AbortSignal, work: LastingWork): Promise<
 }
 
 async function onOneConnection(stopped: AbortSignal, work: LastingWork): Promise<void> {
-    const client = goLive(await connectSignedIn());
+    const client = await connectLive();
     const over = new AbortController();
     const sessionEnded = new Promise<{ reason: Refusal | null }>((resolve) =>
         client.session.subscribe((session) => {

@@ -61,7 +61,7 @@ export function createTransferEngine(client: CallClient, platform: TransferPlatf
     async function storedContent(origin: DownloadOrigin, run: Run): Promise<Content> {
         const remote = await open(origin, run);
         const fetchChecked: Content['chunk'] = async (index, signal) =>
-            checkedChunk(await receiver.fetchChunk(remote, index, signal), platform.sha256);
+            checkedChunk(await receiver.fetchChunk(remote, index, signal), platform);
         return {
             sizeBytes: remote.sizeBytes,
             modifiedMs: remote.sourceModifiedMs,
@@ -73,8 +73,7 @@ export function createTransferEngine(client: CallClient, platform: TransferPlatf
     }
 
     return {
-        upload: (job, control) =>
-            start(control, (run) => upload(job, () => localContent(job.source, platform.sha256), run)),
+        upload: (job, control) => start(control, (run) => upload(job, () => localContent(job.source, platform), run)),
 
         copy: (origin, target, control) =>
             start(control, (run) => upload(target, () => storedContent(origin, run), run)),
@@ -95,7 +94,7 @@ export function createTransferEngine(client: CallClient, platform: TransferPlatf
 
         sendRelay: ({ blobId, sizeBytes }, source, control) =>
             start(control, async (run) => {
-                const content = await localContent(source, platform.sha256);
+                const content = await localContent(source, platform);
                 if (content.sizeBytes !== sizeBytes) throw new Refusal('source_changed');
                 const pulse = (): void => void line.store.begin(blobId, sizeBytes).catch(() => undefined);
                 const timer = setInterval(pulse, RELAY_PULSE_MS);

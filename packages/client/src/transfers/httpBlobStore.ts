@@ -78,7 +78,7 @@ export function createHttpBlobStore(client: CallClient, platform: TransferPlatfo
             const pieces: Uint8Array[] = [];
             for (const span of chunkSpans(range)) {
                 const received = await store.receive({ ref, ...spanRange(span) });
-                pieces.push((await checkedChunk(received, platform.sha256)).bytes);
+                pieces.push((await checkedChunk(received, platform)).bytes);
             }
             return joinBytes(pieces);
         },

@@ -1,11 +1,11 @@
-import { checksumOf, chunkRange, digestOf, rangeLength, Refusal, type Chunk, type Sha256 } from '@stowgate/shared';
+import { checksumOf, chunkRange, hashedChunk, rangeLength, Refusal, type Chunk, type Hashing } from '@stowgate/shared';
 
 import { locally } from './failures';
 import type { Content } from './sender';
 import type { UploadSource } from './types';
 
 /** A local file as it is now. Any later change is refused as `source_changed`. */
-export async function localContent(source: UploadSource, sha256: Sha256): Promise<Content> {
+export async function localContent(source: UploadSource, hashing: Hashing): Promise<Content> {
     const { sizeBytes, modifiedMs } = await locally(() => source.stat());
 
     async function requireUnchanged(): Promise<void> {
@@ -18,8 +18,8 @@ export async function localContent(source: UploadSource, sha256: Sha256): Promis
         const bytes = await locally(() => source.read(range.start, rangeLength(range)));
         if (bytes.length !== rangeLength(range)) throw new Refusal('source_changed');
         // After every read, because a relayed chunk is used as soon as it is stored.
-        const [digest] = await Promise.all([digestOf(bytes, sha256), requireUnchanged()]);
-        return { bytes, digest };
+        const [hashed] = await Promise.all([hashedChunk(bytes, hashing), requireUnchanged()]);
+        return hashed;
     }
 
     return {
@@ -32,7 +32,7 @@ export async function localContent(source: UploadSource, sha256: Sha256): Promis
         },
         async checksum(digests) {
             await requireUnchanged();
-            return checksumOf(digests, sha256);
+            return checksumOf(digests, hashing.sha256);
         },
     };
 }

@@ -40,7 +40,7 @@ export function createReceiver(line: Line): Receiver {
             return receivings.map(async (receiving, position) => {
                 const stated = acceptedResult((await unlessStopped(received, receiving.run.signal))[position]);
                 await inWriteSlot(async () => {
-                    const chunk = await checkedChunk(stated, platform.sha256);
+                    const chunk = await checkedChunk(stated, platform);
                     const sink = await openSink(receiving, platform.sha256);
                     await sink.deliver(chunk, 0);
                     await sink.finish();
@@ -63,6 +63,7 @@ export function createReceiver(line: Line): Receiver {
             sizeBytes: remote.sizeBytes,
             firstIndex: sink.nextIndex(),
             sha256: platform.sha256,
+            hashInThread: platform.hashInThread,
             fetchChunk: (index, signal) => fetchChunk(remote, index, signal, sink),
             async deliver(chunk, index) {
                 await sink.deliver(chunk, index);

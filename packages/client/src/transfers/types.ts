@@ -1,4 +1,4 @@
-import type { ChunkBuffers, ClashChoice, Uploaded } from '@stowgate/shared';
+import type { ChunkBuffers, ClashChoice, Hashing, Uploaded } from '@stowgate/shared';
 
 /** A local file to send. */
 export interface UploadSource {
@@ -67,9 +67,8 @@ export interface TransferEngine {
 }
 
 /** What differs between a phone, a browser and a PC. */
-export interface TransferPlatform {
+export interface TransferPlatform extends Hashing {
     chunksInFlight: number;
-    sha256(bytes: Uint8Array): Promise<Uint8Array>;
     randomId(): string;
     /** Carries a chunk request, where the global `fetch` will not do. */
     fetch?: typeof fetch;

@@ -1,5 +1,5 @@
 import { chunkIndexes } from './chunks';
-import { checkedChunk, type Chunk, type Sha256 } from './digests';
+import { checkedChunk, type Chunk, type Hashing } from './digests';
 import { withRetries, type RetryPolicy } from './retries';
 import { throwIfStopped, withOwnStop } from './stopping';
 
@@ -37,10 +37,9 @@ export function forEachChunk(
     });
 }
 
-export interface ChunkFetch extends ChunkWindow, RetryPolicy {
+export interface ChunkFetch extends ChunkWindow, Hashing, RetryPolicy {
     sizeBytes: number;
     firstIndex?: number;
-    sha256: Sha256;
     /** One try, with the digest that the server stated. */
     fetchChunk: (index: number, signal: AbortSignal) => Promise<Chunk>;
     /** Called in order, one chunk at a time. */
@@ -51,7 +50,7 @@ export interface ChunkFetch extends ChunkWindow, RetryPolicy {
 export function fetchInOrder(plan: ChunkFetch): Promise<void> {
     let delivered = Promise.resolve();
     return forEachChunk(chunkIndexes(plan.sizeBytes).slice(plan.firstIndex), plan, (index, signal) => {
-        const attempt = async (): Promise<Chunk> => checkedChunk(await plan.fetchChunk(index, signal), plan.sha256);
+        const attempt = async (): Promise<Chunk> => checkedChunk(await plan.fetchChunk(index, signal), plan);
         const fetched = withRetries(attempt, { ...plan, signal });
         // A failure waits for its turn, so that the chunks before it are kept.
         fetched.catch(() => undefined);

@@ -1,4 +1,4 @@
-import { joinBytes } from './chunks';
+import { CHUNK_BYTES, joinBytes } from './chunks';
 
 /** Carries the SHA-256 of a message's body, in lower-case hex. */
 export const DIGEST_HEADER = 'stowgate-digest';
@@ -11,6 +11,12 @@ export interface Chunk {
     digest: string;
 }
 
+export interface Hashing {
+    sha256: Sha256;
+    /** For a full chunk. It takes the buffer away to another thread, so only the bytes that it gives back are of use. */
+    hashInThread?: (bytes: Uint8Array) => Promise<Chunk>;
+}
+
 /** Not a Refusal, so that the link page can check its chunks without carrying the schema library. */
 export class DigestMismatch extends Error {}
 
@@ -18,8 +24,14 @@ export async function digestOf(bytes: Uint8Array, sha256: Sha256): Promise<strin
     return Array.from(await sha256(bytes), (byte) => byte.toString(16).padStart(2, '0')).join('');
 }
 
-export async function checkedChunk(chunk: Chunk, sha256: Sha256): Promise<Chunk> {
-    if ((await digestOf(chunk.bytes, sha256)) !== chunk.digest) throw new DigestMismatch();
+export async function hashedChunk(bytes: Uint8Array, { sha256, hashInThread }: Hashing): Promise<Chunk> {
+    if (hashInThread && bytes.length === CHUNK_BYTES) return hashInThread(bytes);
+    return { bytes, digest: await digestOf(bytes, sha256) };
+}
+
+export async function checkedChunk(stated: Chunk, hashing: Hashing): Promise<Chunk> {
+    const chunk = await hashedChunk(stated.bytes, hashing);
+    if (chunk.digest !== stated.digest) throw new DigestMismatch();
     return chunk;
 }
 
