@@ -36,6 +36,7 @@ test('check 4: the third download of a link limited to 2 is refused, and the lin
 
     const recipient = await newPage();
     await recipient.goto(url);
+    await expect(page.getByText(await recipient.locator('time').innerText(), { exact: true })).toBeVisible();
     await checkScreen(recipient, 'link-page');
     for (const downloadsLeft of ['1', '0']) {
         expect(await downloadFrom(recipient, () => button(recipient, 'Download').dblclick())).toEqual(file);

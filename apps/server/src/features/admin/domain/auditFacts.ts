@@ -13,6 +13,8 @@ import {
     type Profile,
 } from '@stowgate/shared';
 
+import { formatInUtc } from '../../../infrastructure/utcTime';
+
 const onOrOff = (isOn: boolean): string => (isOn ? 'On' : 'Off');
 
 export function target({ id, name }: { id: string; name: string }): Pick<AuditEvent, 'targetId' | 'targetName'> {
@@ -36,7 +38,7 @@ export function profileFacts(profile: Profile, groups: Map<string, Group>): Audi
         Quota: `${quotaInGb(profile.quotaBytes)} GB`,
         Group: (groupId && groups.get(groupId)?.name) ?? 'No group',
         Role: ROLE_LABELS[profile.role],
-        ...(accessEndsAt && { 'Access ends': accessEndsAt.toUTCString() }),
+        ...(accessEndsAt && { 'Access ends': formatInUtc(accessEndsAt) }),
     };
 }
 

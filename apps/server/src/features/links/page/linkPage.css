@@ -313,3 +313,17 @@ progress::-moz-progress-bar {
     border-radius: 20px;
     font-size: 24px;
 }
+
+/* Large text on a phone. */
+@media (max-width: 18em) {
+    dl {
+        grid-template-columns: 1fr;
+        gap: 4px;
+    }
+    dd {
+        text-align: start;
+    }
+    .file .tile {
+        display: none;
+    }
+}

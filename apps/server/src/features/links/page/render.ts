@@ -1,7 +1,7 @@
-import { tz } from '@date-fns/tz';
-import { countOf, formatDateTime, formatSize, MINUTE_MS } from '@stowgate/shared';
+import { countOf, formatSize, MINUTE_MS } from '@stowgate/shared';
 import { Eta } from 'eta';
 
+import { formatInUtc } from '../../../infrastructure/utcTime';
 import type { ServerSettings } from '../../../parts';
 import type { LinkView } from '../application/viewLink';
 import { publicAddress } from '../domain/addresses';
@@ -36,7 +36,7 @@ export function renderDownloadPage(settings: ServerSettings, link: LinkView, not
         ...notes,
         heading: `${link.senderName} sent you a file`,
         size: formatSize(link.sizeBytes),
-        expiry: `${formatDateTime(tz('UTC')(link.expiresAt))} UTC`,
+        expiry: formatInUtc(link.expiresAt),
         press: newToken(),
     });
 }

@@ -1,4 +1,4 @@
-import { formatSize } from '@stowgate/shared';
+import { formatDateTime, formatSize } from '@stowgate/shared';
 
 import type { PageGrant } from '../protocol';
 
@@ -11,10 +11,7 @@ const password = document.querySelector<HTMLInputElement>('#password');
 /** What only a script can add to the page as it was sent. */
 export function enhancePage(): void {
     const expiry = byId<HTMLTimeElement>('expiry');
-    expiry.textContent = new Date(expiry.dateTime).toLocaleString(undefined, {
-        dateStyle: 'medium',
-        timeStyle: 'short',
-    });
+    expiry.textContent = formatDateTime(new Date(expiry.dateTime));
     if (!password) return;
 
     const reveal = byId('reveal');
