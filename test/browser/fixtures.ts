@@ -75,7 +75,7 @@ export async function submitSignIn(page: Page, login: Login) {
 export async function signIn(page: Page, { login }: { login: Login }) {
     await page.goto('/');
     await submitSignIn(page, login);
-    await expect(page.getByRole('navigation', { name: 'Main' })).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Settings', exact: true })).toBeVisible();
 }
 
 export async function openTab(page: Page, name: string) {

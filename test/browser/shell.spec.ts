@@ -1,3 +1,4 @@
+import { upload } from '../support/files';
 import { button, openEntry } from './fileSteps';
 import { checkScreen, DESKTOP, expect, openTab, signIn, test } from './fixtures';
 
@@ -85,6 +86,31 @@ test("the browser's Back retraces the side bar, and the app's Back leads up from
     await button(page, 'Back').click();
     await expect(heading('Users')).toBeVisible();
     await expect(page).toHaveURL('/console/users');
+});
+
+test('an address inside a shared folder opens under Shared, and a guest has no tab bar', async ({
+    page,
+    newPage,
+    company,
+}) => {
+    const [ann, gil] = await Promise.all([company.addUser('ann'), company.addUser('gil', { role: 'guest' })]);
+    const folderId = await company.addSharedFolder('Plans', [[ann, 'upload']]);
+    const { fileId } = await upload(ann, folderId, 'Roof.txt', 'slate');
+    await page.setViewportSize(DESKTOP);
+    await signIn(page, ann);
+
+    for (const address of [`/files/${fileId}`, `/folders/${folderId}`]) {
+        await page.goto(address);
+        await expect(page.getByRole('tab', { selected: true })).toHaveAccessibleName('Shared');
+        await expect(page).toHaveURL(address);
+    }
+    await button(page, 'Back').click();
+    await expect(page).toHaveURL('/shared');
+
+    const guest = await newPage();
+    await signIn(guest, gil);
+    await expect(guest.getByRole('heading', { name: 'Shared' })).toBeVisible();
+    await expect(guest.getByRole('tab')).toHaveCount(0);
 });
 
 test('only an admin has the Console, even by its address', async ({ page, company }) => {

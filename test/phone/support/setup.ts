@@ -1,4 +1,5 @@
 import { configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import './native/core';
 import './native/files';
@@ -23,6 +24,8 @@ jest.mock('firebase/auth', () => ({
 }));
 
 Object.assign(globalThis, { fetch: outside.fetch, AbortController: outside.AbortController });
+// The preset's phone has its text at twice the usual size.
+beforeEach(() => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } }));
 configure({ asyncUtilTimeout: 20_000 });
 
 // Listeners bring changes at any moment, which no act() can cover. The deprecation is React Navigation's.

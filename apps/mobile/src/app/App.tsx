@@ -11,7 +11,6 @@ import { colors } from '../styles/tokens';
 import { Connection } from './Connection';
 import { SessionSwitch } from './SessionSwitch';
 import { ServicesContext } from './state/services';
-import { ToastProvider } from './state/toasts';
 
 export function App({ services }: { services: AppServices }): ReactElement {
     return (
@@ -20,11 +19,9 @@ export function App({ services }: { services: AppServices }): ReactElement {
                 <StatusBar style="light" />
                 <ErrorBoundary FallbackComponent={Crash}>
                     <ServicesContext value={services}>
-                        <ToastProvider>
-                            <Connection>
-                                <SessionSwitch />
-                            </Connection>
-                        </ToastProvider>
+                        <Connection>
+                            <SessionSwitch />
+                        </Connection>
                     </ServicesContext>
                 </ErrorBoundary>
             </SafeAreaProvider>

@@ -6,6 +6,7 @@ import { SignedOut } from './SignedOut';
 import { AccountProvider } from './state/account';
 import { asRefusal } from './state/errors';
 import { useClient, useObservable, useServices } from './state/services';
+import { ToastProvider } from './state/toasts';
 
 export function SessionSwitch(): ReactElement {
     const services = useServices();
@@ -18,10 +19,16 @@ export function SessionSwitch(): ReactElement {
         Promise.all(wipes).catch(asRefusal);
     }, [services, session.phase]);
 
-    if (session.phase === 'signedOut') return <SignedOut reason={session.reason} />;
+    // A toast can name a file, so it ends with its session.
     return (
-        <AccountProvider key={session.userId} userId={session.userId}>
-            <Shell />
-        </AccountProvider>
+        <ToastProvider key={session.phase}>
+            {session.phase === 'signedOut' ? (
+                <SignedOut reason={session.reason} />
+            ) : (
+                <AccountProvider key={session.userId} userId={session.userId}>
+                    <Shell />
+                </AccountProvider>
+            )}
+        </ToastProvider>
     );
 }

@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
         justifyContent: 'center',
         gap: space.sm,
         minHeight: 50,
+        maxWidth: '100%',
         paddingHorizontal: space.md,
         borderRadius: radius.md,
         borderWidth: 1,

@@ -1,4 +1,5 @@
 import { useState, type ComponentProps, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { colors } from '../styles/tokens';
 import { Awaiting } from './EmptyState';
@@ -52,7 +53,13 @@ export function ChoiceSheet<Value>({
                     key={index}
                     title={choice.label}
                     detail={choice.detail}
-                    status={choice.value === value && <Icon name="check" color={colors.brandBright} />}
+                    status={
+                        choice.value === value && (
+                            <View role="img" aria-label="Chosen">
+                                <Icon name="check" color={colors.brandBright} />
+                            </View>
+                        )
+                    }
                     onPress={() => {
                         onClose();
                         onChange(choice.value);

@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { FLOATING_CLEARANCE_PT, space } from '../styles/tokens';
 import { Awaiting } from './EmptyState';
+import { ListCell } from './ListCell';
+import { ScrollRoom } from './ScrollRoom';
 
 export interface RowSource<Item> {
     rows: Item[] | null;
@@ -24,26 +26,30 @@ export interface DataListProps<Item> {
 export function DataList<Item extends { id: string }>(props: DataListProps<Item>): ReactElement {
     const { source, renderRow, empty, header } = props;
     return (
-        <View style={styles.frame}>
-            <FlashList
-                // So that the keyboard can scroll a list whose rows are not pressable.
-                tabIndex={0}
-                data={source.rows ?? []}
-                keyExtractor={(item) => item.id}
-                renderItem={({ item }) => renderRow(item)}
-                ListHeaderComponent={header}
-                ListHeaderComponentStyle={styles.header}
-                ListEmptyComponent={source.rows ? empty : <Awaiting error={source.error} retry={source.retry} />}
-                onEndReached={source.loadMore}
-                onEndReachedThreshold={1.5}
-                onRefresh={source.retry}
-                refreshing={false}
-                // New rows arrive at the top of live lists, and should be seen to.
-                maintainVisibleContentPosition={{ disabled: true }}
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.content}
-            />
-        </View>
+        <ScrollRoom>
+            <View style={styles.frame}>
+                <FlashList
+                    // So that the keyboard can scroll a list whose rows are not pressable.
+                    tabIndex={0}
+                    data={source.rows ?? []}
+                    keyExtractor={(item) => item.id}
+                    renderItem={({ item }) => renderRow(item)}
+                    CellRendererComponent={ListCell}
+                    ListHeaderComponent={header}
+                    ListHeaderComponentStyle={styles.header}
+                    ListEmptyComponent={source.rows ? empty : <Awaiting error={source.error} retry={source.retry} />}
+                    onEndReached={source.loadMore}
+                    onEndReachedThreshold={1.5}
+                    onRefresh={source.retry}
+                    refreshing={false}
+                    // New rows arrive at the top of live lists, and should be seen to.
+                    maintainVisibleContentPosition={{ disabled: true }}
+                    nestedScrollEnabled
+                    keyboardShouldPersistTaps="handled"
+                    contentContainerStyle={styles.content}
+                />
+            </View>
+        </ScrollRoom>
     );
 }
 

@@ -83,7 +83,7 @@ function Cell({ flex, content }: { flex: number; content: ReactNode }): ReactEle
 }
 
 const styles = StyleSheet.create({
-    table: { flex: 1 },
+    table: { flexGrow: 1 },
     head: { flexDirection: 'row', borderRadius: radius.sm, backgroundColor: colors.card },
     headCells: { minHeight: 40 },
     row: { flexDirection: 'row', marginHorizontal: space.sm, borderBottomWidth: 1, borderColor: colors.border },

@@ -3,14 +3,13 @@ import { formatDate } from '@stowgate/shared';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactElement } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform } from 'react-native';
 
-import { colors, space } from '../styles/tokens';
+import { colors } from '../styles/tokens';
 import { IconButton } from './Button';
 import type { DateFieldProps } from './dateFieldProps';
-import { FieldFrame } from './FieldFrame';
+import { FieldFrame, FieldOpener } from './FieldFrame';
 import { Icon } from './Icon';
-import { Tappable } from './Tappable';
 import { Words } from './Words';
 
 export function DateField({ value, onChange, ...frame }: DateFieldProps): ReactElement {
@@ -31,14 +30,10 @@ export function DateField({ value, onChange, ...frame }: DateFieldProps): ReactE
     return (
         <>
             <FieldFrame {...frame} focused={expanded}>
-                <Tappable
-                    aria-label={`${frame.label}: ${value ? formatDate(day) : 'no date'}`}
-                    onPress={open}
-                    style={styles.opener}
-                >
+                <FieldOpener aria-label={`${frame.label}: ${value ? formatDate(day) : 'no date'}`} onPress={open}>
                     <Icon name="calendar-blank-outline" size={20} />
                     <Words color={value ? 'text' : 'faint'}>{value ? formatDate(day) : 'Choose a date'}</Words>
-                </Tappable>
+                </FieldOpener>
                 {value !== '' && (
                     <IconButton label={`Clear ${frame.label}`} icon="close" onPress={() => onChange('')} />
                 )}
@@ -57,14 +52,3 @@ export function DateField({ value, onChange, ...frame }: DateFieldProps): ReactE
         </>
     );
 }
-
-const styles = StyleSheet.create({
-    opener: {
-        flex: 1,
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: space.sm,
-        minHeight: 50,
-        paddingHorizontal: space.md,
-    },
-});

@@ -1,16 +1,20 @@
-import { useState, type CSSProperties, type ReactElement } from 'react';
+import { useId, useState, type CSSProperties, type ReactElement } from 'react';
 
+import { scaledText } from '../styles/textScale';
 import { colors, space, type } from '../styles/tokens';
 import type { DateFieldProps } from './dateFieldProps';
 import { FieldFrame } from './FieldFrame';
 
 export function DateField({ value, onChange, ...frame }: DateFieldProps): ReactElement {
     const [focused, setFocused] = useState(false);
+    const noteId = useId();
     return (
-        <FieldFrame {...frame} focused={focused}>
+        <FieldFrame {...frame} focused={focused} noteId={noteId}>
             <input
                 type="date"
                 aria-label={frame.label}
+                aria-invalid={frame.error !== undefined}
+                aria-describedby={(frame.error ?? frame.hint) && noteId}
                 max="9999-12-31"
                 value={value}
                 onChange={(event) => onChange(event.target.value)}
@@ -32,5 +36,5 @@ const inputStyle: CSSProperties = {
     background: 'none',
     color: colors.text,
     colorScheme: 'dark',
-    font: `${type.body.fontSize}px -apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif`,
+    font: `${scaledText(type.body).fontSize}px -apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif`,
 };

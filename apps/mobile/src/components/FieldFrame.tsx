@@ -2,6 +2,8 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radius, shadows, space } from '../styles/tokens';
+import { useIsTextLarge } from '../styles/useIsTextLarge';
+import { Tappable, type TappableProps } from './Tappable';
 import { useAnnouncement } from './useAnnouncement';
 import { Words } from './Words';
 
@@ -11,29 +13,31 @@ export interface FieldProps {
     hint?: string;
 }
 
+interface FieldFrameProps extends FieldProps, PropsWithChildren {
+    focused?: boolean;
+    /** Lets the input name its error or hint as its description. */
+    noteId?: string;
+}
+
 /** The raised box of every input: its label notched into the border, and its error or hint below. */
-export function FieldFrame(props: PropsWithChildren<FieldProps & { focused?: boolean }>): ReactElement {
-    const { label, error, hint, focused, children } = props;
+export function FieldFrame({ label, error, hint, focused, noteId, children }: FieldFrameProps): ReactElement {
     const note = error ?? hint;
+    // A large label would cover what is typed.
+    const isNotched = !useIsTextLarge();
     useAnnouncement(error);
     return (
         <View style={styles.field}>
-            <View style={[styles.box, focused && styles.focused, error !== undefined && styles.wrong]}>
-                {children}
-                <View aria-hidden style={styles.notch}>
-                    <Words
-                        size="caption"
-                        bold
-                        numberOfLines={1}
-                        maxFontSizeMultiplier={1.4}
-                        color={focused ? 'brandBright' : 'secondary'}
-                    >
-                        {label}
-                    </Words>
-                </View>
+            <View aria-hidden style={isNotched ? styles.notch : styles.note}>
+                <Words size="caption" bold color={focused ? 'brandBright' : 'secondary'}>
+                    {label}
+                </Words>
             </View>
+            <View style={[styles.box, focused && styles.focused, error !== undefined && styles.wrong]}>{children}</View>
             {note !== undefined && (
                 <Words
+                    // A new element, since a screen reader says an alert only as it appears.
+                    key={note}
+                    id={noteId}
                     role={error ? 'alert' : undefined}
                     size="caption"
                     color={error ? 'danger' : 'faint'}
@@ -44,6 +48,11 @@ export function FieldFrame(props: PropsWithChildren<FieldProps & { focused?: boo
             )}
         </View>
     );
+}
+
+/** Takes an input's place in the frame, where a press opens a chooser. */
+export function FieldOpener(props: Omit<TappableProps, 'style'>): ReactElement {
+    return <Tappable {...props} style={styles.opener} />;
 }
 
 const styles = StyleSheet.create({
@@ -61,13 +70,23 @@ const styles = StyleSheet.create({
     wrong: { borderColor: colors.danger },
     notch: {
         position: 'absolute',
-        top: -9,
-        left: 10,
+        zIndex: 1,
+        top: -4,
+        left: 11,
         maxWidth: '90%',
         paddingHorizontal: 6,
         borderRadius: 6,
         backgroundColor: colors.raised,
         pointerEvents: 'none',
+    },
+    opener: {
+        flex: 1,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: space.sm,
+        minHeight: 50,
+        paddingHorizontal: space.md,
+        borderRadius: radius.md,
     },
     note: { paddingHorizontal: space.md },
 });

@@ -5,6 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { colors, space, type Tone } from '../styles/tokens';
 import { IconTile, type IconName } from './Icon';
 import { Logo } from './Logo';
+import { useArrival } from './useArrival';
 import { Words } from './Words';
 
 interface GatePageProps extends PropsWithChildren {
@@ -17,13 +18,14 @@ interface GatePageProps extends PropsWithChildren {
 
 /** A screen that stands before the app: one centred column, with no navigation. */
 export function GatePage({ title, subtitle, icon, tone, children }: GatePageProps): ReactElement {
+    const head = useArrival(title, true);
     return (
         <SafeAreaView role="main" style={styles.page}>
             <KeyboardAvoidingView behavior="padding" style={styles.page}>
                 <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.column}>
-                    <View style={styles.head}>
+                    <View ref={head} style={styles.head}>
                         {icon ? <IconTile name={icon} size={64} tone={tone} /> : <Logo size={64} />}
-                        <Words role="heading" size={icon ? 'title' : 'display'} centered>
+                        <Words role="heading" size={icon ? 'title' : 'display'} maxFontSizeMultiplier={1.6} centered>
                             {title}
                         </Words>
                         {subtitle !== undefined && (

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
-import { colors, radius, space, type Tone } from '../styles/tokens';
+import { colors, radius, space, tones, type Tone } from '../styles/tokens';
+import { useIsTextLarge } from '../styles/useIsTextLarge';
 import { Icon, IconTile, type IconName } from './Icon';
 import { Row } from './Row';
 import { Tappable } from './Tappable';
@@ -28,47 +29,54 @@ export interface ListRowProps {
     onLongPress?: () => void;
 }
 
+/** Names often differ only at their ends. A phone can cut one line in its middle, and a browser cannot. */
+const TITLE_CUT =
+    Platform.OS === 'web' ? { numberOfLines: 2 } : ({ numberOfLines: 1, ellipsizeMode: 'middle' } as const);
+
 export function ListRow(props: ListRowProps): ReactElement {
-    const { title, detail, icon, tone, status, badge, children, actions, chevron, checked, ...press } = props;
+    const { title, detail, icon, tone = 'brand', status, badge, children, actions, chevron, checked, ...press } = props;
+    const isLarge = useIsTextLarge();
+    const body = [styles.body, isLarge && [styles.wrapping, styles.mostOfLine]];
     const content = (
         <>
             {checked !== undefined && (
                 <Icon name={checked ? 'checkbox-marked' : 'checkbox-blank-outline'} color={colors.brandBright} />
             )}
-            {icon && <IconTile name={icon} tone={tone} />}
-            <View style={styles.words}>
+            {icon && (isLarge ? <Icon name={icon} color={tones[tone].ink} /> : <IconTile name={icon} tone={tone} />)}
+            <View style={[styles.words, isLarge && styles.mostOfLine]}>
                 <Row>
-                    <Words bold numberOfLines={1} ellipsizeMode="middle" style={styles.title}>
+                    <Words size="rowTitle" {...(!isLarge && TITLE_CUT)} style={styles.title}>
                         {title}
                     </Words>
-                    {badge}
+                    {!isLarge && badge}
                 </Row>
+                {isLarge && <Row>{badge}</Row>}
                 {detail !== undefined && (
-                    <Words size="caption" color="secondary" numberOfLines={3}>
+                    <Words size="caption" color="secondary" numberOfLines={isLarge ? undefined : 3}>
                         {detail}
                     </Words>
                 )}
                 {children}
             </View>
             {status}
-            {chevron && <Icon name="chevron-right" color={colors.faint} />}
+            {chevron && !isLarge && <Icon name="chevron-right" color={colors.faint} />}
         </>
     );
     return (
-        <View style={[styles.row, checked && styles.checked]}>
+        <View style={[styles.row, isLarge && styles.wrapping, checked && styles.checked]}>
             {press.onPress ? (
                 <Tappable
                     {...press}
                     role={checked === undefined ? 'button' : 'checkbox'}
                     aria-checked={checked}
-                    style={styles.body}
+                    style={body}
                 >
                     {content}
                 </Tappable>
             ) : (
-                <View style={styles.body}>{content}</View>
+                <View style={body}>{content}</View>
             )}
-            {actions}
+            {Boolean(actions) && <Row style={styles.actions}>{actions}</Row>}
         </View>
     );
 }
@@ -85,6 +93,10 @@ const styles = StyleSheet.create({
         padding: space.sm,
         borderRadius: radius.md,
     },
+    actions: { gap: space.xs, marginLeft: 'auto' },
     words: { flex: 1, minWidth: 0 },
-    title: { flex: 1, lineHeight: 21 },
+    title: { flex: 1 },
+    // With large text an icon still fits beside the words, while a pill or a button goes beneath them.
+    wrapping: { flexWrap: 'wrap', rowGap: space.xs },
+    mostOfLine: { minWidth: '65%' },
 });

@@ -1,9 +1,10 @@
 import { use, type PropsWithChildren, type ReactElement } from 'react';
-import { BackHandler, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { BackHandler, KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radius, shadows, space } from '../styles/tokens';
 import { Coverable, CoverContext } from './Coverable';
+import { Scrim } from './Scrim';
 import { useFocusReturn } from './useFocusReturn';
 import { useModalTurn } from './useModalTurn';
 
@@ -35,7 +36,7 @@ export function Overlay({ label, position, onClose, children }: OverlayProps): R
             <Coverable>
                 <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { justifyContent: position }]}>
                     <View style={[styles.card, margins]}>{children}</View>
-                    <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+                    <Scrim onPress={onClose} />
                 </KeyboardAvoidingView>
             </Coverable>
         </Modal>

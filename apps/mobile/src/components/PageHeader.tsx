@@ -12,6 +12,10 @@ import { Words } from './Words';
 
 /** About what fits on one line of a small phone, beside Back and one action. */
 const LARGE_TITLE_CHARACTERS = 14;
+/** The same for spaced capitals, beside two actions. */
+const CAPITAL_OVERLINE_CHARACTERS = 16;
+/** A header stays in view, so it leaves most of the room to the content. */
+const MAX_TEXT_SCALE = 1.4;
 
 export interface PageHeaderProps {
     icon: IconName;
@@ -29,6 +33,8 @@ export function PageHeader(props: PageHeaderProps & { isTab: boolean }): ReactEl
     const isWide = useIsWide();
     const isTopLevel = isTab || (isWide && isSectionRoute(route));
     const isLong = !isWide && title.length > LARGE_TITLE_CHARACTERS;
+    const isOverlineLong = !isWide && overline.length > CAPITAL_OVERLINE_CHARACTERS;
+    const text = { numberOfLines: 2, maxFontSizeMultiplier: MAX_TEXT_SCALE };
     return (
         <View style={styles.header}>
             <View style={styles.end}>
@@ -39,20 +45,14 @@ export function PageHeader(props: PageHeaderProps & { isTab: boolean }): ReactEl
                 )}
             </View>
             <View style={styles.words}>
-                <Words size="overline" color="accent" numberOfLines={1}>
+                <Words {...text} size="overline" color="accent" style={isOverlineLong && styles.longOverline}>
                     {overline}
                 </Words>
-                <Words
-                    role="heading"
-                    size="title"
-                    numberOfLines={2}
-                    maxFontSizeMultiplier={1.5}
-                    style={isLong && styles.longTitle}
-                >
+                <Words {...text} role="heading" size={isLong ? 'heading' : 'title'} style={isLong && styles.longTitle}>
                     {title}
                 </Words>
                 {subtitle !== undefined && (
-                    <Words size="label" color="secondary" numberOfLines={2}>
+                    <Words {...text} size="label" color="secondary">
                         {subtitle}
                     </Words>
                 )}
@@ -71,6 +71,7 @@ const styles = StyleSheet.create({
     header: { flexDirection: 'row', alignItems: 'flex-start', gap: 12 },
     words: { flex: 1, justifyContent: 'center', minWidth: 0, minHeight: HEADER_PT },
     // Its first line ends where a large title's does.
-    longTitle: { ...type.heading, marginTop: type.title.lineHeight - type.heading.lineHeight },
+    longTitle: { marginTop: type.title.lineHeight - type.heading.lineHeight },
+    longOverline: { letterSpacing: 0, textTransform: 'none' },
     end: { flexDirection: 'row', alignItems: 'center', gap: space.xs, minHeight: HEADER_PT },
 });

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 
+import { scaledText } from '../styles/textScale';
 import { colors, radius, TOUCH_TARGET_PT, type } from '../styles/tokens';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
@@ -52,7 +53,7 @@ const styles = StyleSheet.create({
         flex: 1,
         minWidth: 0,
         minHeight: TOUCH_TARGET_PT,
-        fontSize: type.body.fontSize,
+        ...scaledText({ fontSize: type.body.fontSize }),
         color: colors.text,
         outlineWidth: 0,
         outlineStyle: 'solid',

@@ -46,6 +46,7 @@ export function Segmented<Value>({ label, choices, value, onChange, disabled }: 
 const styles = StyleSheet.create({
     track: {
         flexDirection: 'row',
+        flexWrap: 'wrap',
         padding: space.xxs,
         borderRadius: radius.md,
         borderWidth: 1,

@@ -1,13 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { radius, space } from '../styles/tokens';
 import { Chip } from './Chip';
 import { ChoiceSheet } from './ChoiceSheet';
-import { FieldFrame, type FieldProps } from './FieldFrame';
+import { FieldFrame, FieldOpener, type FieldProps } from './FieldFrame';
 import { Icon } from './Icon';
 import type { ChooserProps } from './Segmented';
-import { Tappable } from './Tappable';
 import { Words } from './Words';
 
 export interface SelectProps<Value> extends ChooserProps<Value>, FieldProps {
@@ -26,12 +24,12 @@ export function Select<Value>({ error, hint, chip, disabled, ...chooser }: Selec
                 <Chip {...press} label={label} value={shown} isSet={value !== choices[0]?.value} />
             ) : (
                 <FieldFrame {...{ label, error, hint }}>
-                    <Tappable {...press} aria-label={`${label}: ${shown}`} style={styles.opener}>
-                        <Words numberOfLines={1} style={styles.value}>
+                    <FieldOpener {...press} aria-label={`${label}: ${shown}`}>
+                        <Words numberOfLines={2} style={styles.value}>
                             {shown}
                         </Words>
                         <Icon name="chevron-down" size={20} />
-                    </Tappable>
+                    </FieldOpener>
                 </FieldFrame>
             )}
             {open && <ChoiceSheet {...chooser} onClose={() => setOpen(false)} />}
@@ -40,13 +38,5 @@ export function Select<Value>({ error, hint, chip, disabled, ...chooser }: Selec
 }
 
 const styles = StyleSheet.create({
-    opener: {
-        flex: 1,
-        flexDirection: 'row',
-        alignItems: 'center',
-        minHeight: 50,
-        paddingHorizontal: space.md,
-        borderRadius: radius.md,
-    },
     value: { flex: 1 },
 });

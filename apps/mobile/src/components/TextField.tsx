@@ -1,6 +1,7 @@
-import { useState, type ReactElement, type Ref } from 'react';
+import { useId, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
+import { scaledText } from '../styles/textScale';
 import { colors, space, type } from '../styles/tokens';
 import { IconButton } from './Button';
 import { FieldFrame, type FieldProps } from './FieldFrame';
@@ -14,10 +15,14 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
 export function TextField({ label, error, hint, secret, onBlur, ...input }: TextFieldProps): ReactElement {
     const [focused, setFocused] = useState(false);
     const [revealed, setRevealed] = useState(false);
+    const noteId = useId();
     return (
-        <FieldFrame {...{ label, error, hint, focused }}>
+        <FieldFrame {...{ label, error, hint, focused, noteId }}>
             <TextInput
                 aria-label={label}
+                aria-invalid={error !== undefined}
+                aria-describedby={(error ?? hint) && noteId}
+                accessibilityHint={error ?? hint}
                 autoCorrect={false}
                 autoCapitalize={secret ? 'none' : undefined}
                 secureTextEntry={secret && !revealed}
@@ -48,7 +53,7 @@ const styles = StyleSheet.create({
         minWidth: 0,
         minHeight: 50,
         paddingHorizontal: space.md,
-        fontSize: type.body.fontSize,
+        ...scaledText({ fontSize: type.body.fontSize }),
         color: colors.text,
         // The frame shows the focus.
         outlineWidth: 0,

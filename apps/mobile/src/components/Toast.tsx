@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HEADER_PT, shadows, space } from '../styles/tokens';
 import { useIsWide } from '../styles/useIsWide';
+import { LiveRegion } from './LiveRegion';
 import { Notice } from './Notice';
 
 export interface ToastContent {
@@ -12,14 +13,14 @@ export interface ToastContent {
 }
 
 /** On a phone it takes the header's place, clear of the keyboard and the tab bar. */
-export function Toast(content: ToastContent): ReactElement {
+export function Toast({ content }: { content: ToastContent | null }): ReactElement {
     const { top, bottom } = useSafeAreaInsets();
     const isWide = useIsWide();
     const place = isWide ? { bottom: bottom + space.lg } : { top: top + space.sm };
     return (
-        <View style={[styles.dock, place]}>
-            <Notice {...content} style={[styles.toast, isWide && styles.short]} />
-        </View>
+        <LiveRegion style={[styles.dock, place]}>
+            {content && <Notice {...content} style={[styles.toast, isWide && styles.short]} />}
+        </LiveRegion>
     );
 }
 

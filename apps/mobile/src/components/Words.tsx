@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
+import { scaledText } from '../styles/textScale';
 import { colors, type } from '../styles/tokens';
 
 interface WordsProps extends TextProps {
@@ -15,7 +16,8 @@ export function Words({ size = 'body', color = 'text', bold, centered, style, ..
         <Text
             {...props}
             style={[
-                type[size],
+                styles.words,
+                scaledText(type[size], props.maxFontSizeMultiplier),
                 { color: colors[color] },
                 bold && { fontWeight: '700' },
                 centered && { textAlign: 'center' },
@@ -24,3 +26,8 @@ export function Words({ size = 'body', color = 'text', bold, centered, style, ..
         />
     );
 }
+
+const styles = StyleSheet.create({
+    // In a browser a long word would otherwise push its neighbours out of their row.
+    words: { minWidth: 0 },
+});

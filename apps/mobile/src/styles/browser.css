@@ -4,3 +4,8 @@ html {
     background: #080d14;
     scrollbar-color: #374863 transparent;
 }
+
+/* A screen's title takes the focus only to be read out. */
+h1:focus {
+    outline: none;
+}

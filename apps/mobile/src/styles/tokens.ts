@@ -38,6 +38,7 @@ export const type = {
     title: { fontSize: 24, lineHeight: 30, fontWeight: '800' },
     heading: { fontSize: 18, lineHeight: 24, fontWeight: '700' },
     body: { fontSize: 16, lineHeight: 24 },
+    rowTitle: { fontSize: 16, lineHeight: 21, fontWeight: '700' },
     label: { fontSize: 14, lineHeight: 19 },
     caption: { fontSize: 12, lineHeight: 17 },
     overline: { fontSize: 12, lineHeight: 17, fontWeight: '700', letterSpacing: 1.2, textTransform: 'uppercase' },

@@ -4,11 +4,13 @@ import { createStackNavigator } from '@react-navigation/stack';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { useIsWide } from '../../styles/useIsWide';
+import { useAnnouncement } from '../../components/useAnnouncement';
+import { useOnline } from '../state/services';
 import { SCREENS, TABS, useAllowed } from './destinations';
 import type { ParamList } from './hooks';
 import { isSectionRoute } from './sections';
 import { TabBar } from './TabBar';
+import { useHasTabBar } from './tabs';
 
 const Stack = createStackNavigator<ParamList>();
 const Tabs = createBottomTabNavigator();
@@ -19,6 +21,7 @@ const detachPreviousScreen = Platform.OS !== 'web';
 
 export function RootStack(): ReactElement {
     const screens = useAllowed(SCREENS);
+    useAnnouncement(useOnline() ? null : 'Offline');
     return (
         <Stack.Navigator
             screenLayout={screenLayout}
@@ -33,7 +36,7 @@ export function RootStack(): ReactElement {
 }
 
 function HomeTabs(): ReactElement {
-    const isWide = useIsWide();
+    const hasTabBar = useHasTabBar();
     const tabs = useAllowed(TABS);
     return (
         <Tabs.Navigator
@@ -41,7 +44,7 @@ function HomeTabs(): ReactElement {
             backBehavior="fullHistory"
             screenOptions={{ headerShown: false }}
             tabBar={({ state, navigation }) =>
-                !isWide && (
+                hasTabBar && (
                     <TabBar tabs={tabs} active={state.routes[state.index]?.name} onSelect={navigation.navigate} />
                 )
             }

@@ -34,7 +34,7 @@ export function SideBar({ trail, onOpenSection }: SideBarProps): ReactElement {
                 <Words size="heading">Stowgate</Words>
             </View>
             <ScrollView>
-                <View role="tablist" style={styles.items}>
+                <View role="tablist" aria-orientation="vertical" style={styles.items}>
                     {tabs.map(({ name, title, icon }) => (
                         <Item
                             key={name}

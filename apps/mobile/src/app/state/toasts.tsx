@@ -29,7 +29,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
     return (
         <ToastContext value={toasts}>
             {children}
-            {shown && <Toast {...shown} />}
+            <Toast content={shown} />
         </ToastContext>
     );
 }

@@ -5,7 +5,10 @@ import { Icon, type IconName } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
 import { Tappable } from '../../../components/Tappable';
 import { Words } from '../../../components/Words';
+import { useTextScale } from '../../../styles/textScale';
 import { colors, radius, space, tones, type Tone } from '../../../styles/tokens';
+
+const MIN_WIDTH_PT = 140;
 
 interface FigureProps {
     label: string;
@@ -17,8 +20,9 @@ interface FigureProps {
 
 export function Figure({ label, count, icon, tone, onPress }: FigureProps): ReactElement {
     const figure = count.toLocaleString('en');
+    const flexBasis = MIN_WIDTH_PT * useTextScale();
     return (
-        <Tappable aria-label={`${label}: ${figure}`} onPress={onPress} style={styles.card}>
+        <Tappable aria-label={`${label}: ${figure}`} onPress={onPress} style={[styles.card, { flexBasis }]}>
             <Row>
                 <Icon name={icon} size={18} color={tones[tone].ink} />
                 <Words size="label" color="secondary">
@@ -33,7 +37,7 @@ export function Figure({ label, count, icon, tone, onPress }: FigureProps): Reac
 const styles = StyleSheet.create({
     card: {
         flexGrow: 1,
-        flexBasis: 140,
+        flexShrink: 1,
         gap: space.xs,
         padding: space.md,
         borderRadius: radius.lg,

@@ -1,13 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { space } from '../../../styles/tokens';
+import { useIsWide } from '../../../styles/useIsWide';
 
 const SIDE_BY_SIDE_FROM_PT = 1100;
 
 /** Two columns of sections where they fit beside the side bar, and one after the other where they do not. */
 export function Columns({ first, second }: { first: ReactNode; second: ReactNode }): ReactElement {
-    const sideBySide = useWindowDimensions().width >= SIDE_BY_SIDE_FROM_PT;
+    const sideBySide = useIsWide(SIDE_BY_SIDE_FROM_PT);
     const column = [styles.stack, sideBySide && styles.half];
     return (
         <View style={[styles.stack, sideBySide && styles.pair]}>

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { useAction } from '../../../app/state/useAction';
 import { Button } from '../../../components/Button';
@@ -34,7 +34,7 @@ export function DestinationPicker({ purpose, entries, onChoose, onClose }: Desti
     const title = `${VERBS[purpose]} ${describeEntries(entries)}`;
     return (
         <Overlay label={title} position={useIsWide() ? 'center' : 'flex-end'} onClose={onClose}>
-            <View style={styles.picker}>
+            <ScrollView bounces={false} style={styles.picker} contentContainerStyle={styles.content}>
                 <Words role="heading" size="heading" numberOfLines={2}>
                     {title}
                 </Words>
@@ -48,21 +48,23 @@ export function DestinationPicker({ purpose, entries, onChoose, onClose }: Desti
                 />
                 <Notice tone="warning" message={obstacle} />
                 <Notice tone="danger" message={busy ? undefined : failure} />
-                <Row wrap>
-                    <Button label="Cancel" kind="secondary" grow onPress={onClose} />
-                    <Button
-                        label={`${VERBS[purpose]} here`}
-                        grow
-                        busy={busy}
-                        disabled={!chosen}
-                        onPress={() => chosen && run(chosen)}
-                    />
-                </Row>
-            </View>
+            </ScrollView>
+            <Row wrap style={styles.buttons}>
+                <Button label="Cancel" kind="secondary" grow onPress={onClose} />
+                <Button
+                    label={`${VERBS[purpose]} here`}
+                    grow
+                    busy={busy}
+                    disabled={!chosen}
+                    onPress={() => chosen && run(chosen)}
+                />
+            </Row>
         </Overlay>
     );
 }
 
 const styles = StyleSheet.create({
-    picker: { height: 540, flexShrink: 1, gap: space.sm, padding: space.lg },
+    picker: { height: 460 },
+    content: { flexGrow: 1, gap: space.sm, padding: space.lg, paddingBottom: 0 },
+    buttons: { padding: space.lg, paddingTop: space.sm },
 });

@@ -50,7 +50,7 @@ export function EntryRow(props: EntryRowProps): ReactElement {
         <>
             <View style={[entryTable.name, styles.name]}>
                 <IconTile name={icon} tone={kind.tone} size={32} />
-                <Words size="label" bold numberOfLines={1} style={styles.title}>
+                <Words size="label" bold numberOfLines={2} style={styles.title}>
                     {name}
                 </Words>
             </View>
@@ -76,7 +76,7 @@ export function EntryRow(props: EntryRowProps): ReactElement {
 
 function Cell({ column, text }: { column: 'size' | 'modified' | 'extra'; text: string }): ReactElement {
     return (
-        <Words size="label" color="secondary" numberOfLines={1} style={entryTable[column]}>
+        <Words size="label" color="secondary" numberOfLines={2} style={entryTable[column]}>
             {text}
         </Words>
     );

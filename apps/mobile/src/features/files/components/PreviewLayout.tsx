@@ -2,6 +2,7 @@ import type { Right, StoredFile } from '@stowgate/shared';
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { ScrollRoom } from '../../../components/ScrollRoom';
 import { FLOATING_CLEARANCE_PT, space } from '../../../styles/tokens';
 import { useIsWide } from '../../../styles/useIsWide';
 import { previewPlan } from '../domain/previewPlan';
@@ -17,7 +18,7 @@ export function PreviewLayout(props: PropsWithChildren<{ file: StoredFile; right
 
     const rest = isWide ? (
         <View style={styles.side}>
-            <ScrollView tabIndex={0} contentContainerStyle={styles.rest}>
+            <ScrollView tabIndex={0} nestedScrollEnabled contentContainerStyle={styles.rest}>
                 {children}
             </ScrollView>
         </View>
@@ -26,10 +27,16 @@ export function PreviewLayout(props: PropsWithChildren<{ file: StoredFile; right
     );
     // The preview keeps its place in the tree in every arrangement, or it would be downloaded again.
     return (
-        <ScrollView tabIndex={0} contentContainerStyle={[styles.content, (isWide || enlarged) && styles.fitted]}>
-            <FilePreview {...{ file, plan, enlarged }} onToggleSize={() => setWantsRoom(!enlarged)} />
-            {!enlarged && rest}
-        </ScrollView>
+        <ScrollRoom>
+            <ScrollView
+                tabIndex={0}
+                nestedScrollEnabled
+                contentContainerStyle={[styles.content, (isWide || enlarged) && styles.fitted]}
+            >
+                <FilePreview {...{ file, plan, enlarged }} onToggleSize={() => setWantsRoom(!enlarged)} />
+                {!enlarged && rest}
+            </ScrollView>
+        </ScrollRoom>
     );
 }
 

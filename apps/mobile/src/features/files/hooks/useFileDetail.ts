@@ -2,6 +2,7 @@ import type { Refusal, StoredFile } from '@stowgate/shared';
 import { useState } from 'react';
 
 import { useAppNavigation, useParams } from '../../../app/navigation/hooks';
+import { useTabOfRoot } from '../../../app/navigation/tabs';
 import { useLiveDocument } from '../../../app/state/liveData';
 import { entryOfFile } from '../domain/entries';
 import type { Root } from '../domain/roots';
@@ -33,6 +34,7 @@ export function useFileDetail(): FileDetail {
     const { document, error, retry } = useLiveDocument('files', fileId);
     const file = document === undefined && !isLoss(error) && openedFile?.id === fileId ? openedFile : document;
     const { root, trail, loss } = usePlace(file?.folderId, file?.rootId);
+    useTabOfRoot(root?.id);
     const actions = useEntryActions((done) => done === 'delete' && navigation.isFocused() && navigation.goBack());
     const [isMenuShown, showMenu] = useState(false);
 

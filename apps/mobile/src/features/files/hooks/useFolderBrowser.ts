@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { Platform } from 'react-native';
 
 import { useAppNavigation } from '../../../app/navigation/hooks';
+import { useTabOfRoot } from '../../../app/navigation/tabs';
 import { useAccount } from '../../../app/state/account';
 import type { PagedRows } from '../../../app/state/liveData';
 import { useClient, useOnline } from '../../../app/state/services';
@@ -58,6 +59,7 @@ export function useFolderBrowser(folderId: string, knownRootId: string | undefin
 
     const place = usePlace(folderId, knownRootId);
     const { root, trail, loss } = place;
+    useTabOfRoot(root?.id);
     const address = root && { id: folderId, rootId: root.id };
     const entries = useEntries(address && contentsOf(address, order));
     const selection = useSelection(entries);

@@ -4,6 +4,7 @@ import { max } from 'date-fns/max';
 import { useState } from 'react';
 
 import { useAppNavigation, useParams } from '../../../app/navigation/hooks';
+import { useTabOfRoot } from '../../../app/navigation/tabs';
 import { useAccount } from '../../../app/state/account';
 import type { PagedRows } from '../../../app/state/liveData';
 import { useClient, useOnline } from '../../../app/state/services';
@@ -45,6 +46,7 @@ export function useTrash(): Trash {
     const { rootId } = useParams<'Trash'>();
     const roots = useRoots().filter(({ right }) => allows(right, 'upload'));
     const root = roots.find(({ id }) => id === rootId);
+    useTabOfRoot(root?.id);
     const queries = { folders: trashQuery('folders', rootId), files: trashQuery('files', rootId) };
     const listing = useEntries(root ? queries : null);
     const selection = useSelection(listing);

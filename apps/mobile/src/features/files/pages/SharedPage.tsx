@@ -11,7 +11,7 @@ import { useFileNavigation } from '../hooks/useFileNavigation';
 import { useRoots } from '../hooks/useRoots';
 
 export function SharedPage(): ReactElement {
-    const { company, rightsKnown, refreshRights } = useAccount();
+    const { user, company, rightsKnown, refreshRights } = useAccount();
     const { openFolder } = useFileNavigation();
     const folders = useRoots().filter(({ kind }) => kind === 'shared');
     return (
@@ -36,7 +36,11 @@ export function SharedPage(): ReactElement {
                     <EmptyState
                         icon="folder-account-outline"
                         message="No folders are shared with you yet"
-                        detail="An administrator can add you to a shared folder."
+                        detail={
+                            user.role === 'admin'
+                                ? 'Add yourself to one under Shared Folders in the Console.'
+                                : 'An administrator can add you to a shared folder.'
+                        }
                     />
                 }
             />

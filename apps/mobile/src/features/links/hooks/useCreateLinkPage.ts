@@ -4,6 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
 import { useAppNavigation, useParams } from '../../../app/navigation/hooks';
+import { useTabOfRoot } from '../../../app/navigation/tabs';
 import { useAccount } from '../../../app/state/account';
 import { useLiveDocument } from '../../../app/state/liveData';
 import { useClient, useOnline } from '../../../app/state/services';
@@ -39,6 +40,7 @@ export function useCreateLinkPage(): CreateLinkPageModel {
     const toasts = useToasts();
     const online = useOnline();
     const { document: file, error, retry } = useLiveDocument('files', fileId);
+    useTabOfRoot(file?.rootId);
     const [created, setCreated] = useState<CreatedLink | null>(null);
     // After a lost reply the same terms ask for the same link, while changed terms must not be answered with it.
     const [idsByTerms] = useState(() => new Map<string, string>());
@@ -49,6 +51,7 @@ export function useCreateLinkPage(): CreateLinkPageModel {
         idsByTerms.set(key, linkId);
         const link = await client.call('createLink', { ...terms, linkId, fileId });
         setCreated({ ...link, hasPassword: terms.password !== null, maxDownloads: terms.maxDownloads });
+        toasts.success('Link created');
     });
     const copy = useAction(async (url: string) => {
         if (await setStringAsync(url)) toasts.success('Link copied');

@@ -1,4 +1,4 @@
-import type { ShareLink } from '@stowgate/shared';
+import { mayCreateLink, type ShareLink } from '@stowgate/shared';
 import { useState } from 'react';
 
 import { useAppNavigation } from '../../../app/navigation/hooks';
@@ -8,6 +8,8 @@ import { useFreshLinks } from './useFreshLinks';
 
 interface LinksPageModel {
     companyName: string;
+    /** Why the user cannot create links, if so. */
+    obstacle: string | null;
     links: PagedRows<ShareLink>;
     /** The link whose revoking waits to be confirmed. */
     revoking: ShareLink | null;
@@ -17,7 +19,7 @@ interface LinksPageModel {
 }
 
 export function useLinksPage(): LinksPageModel {
-    const { user, company } = useAccount();
+    const { user, company, group } = useAccount();
     const navigation = useAppNavigation();
     const [revoking, setRevoking] = useState<ShareLink | null>(null);
     const links = usePagedQuery({
@@ -26,8 +28,12 @@ export function useLinksPage(): LinksPageModel {
         orderBy: ['createdAt', 'desc'],
     });
     useFreshLinks(links.rows);
+    const remedy = user.role === 'admin' ? 'Make one in the Console, and join it.' : 'Ask an administrator.';
     return {
         companyName: company.name,
+        obstacle: mayCreateLink(group, 'download')
+            ? null
+            : `To create one, you need a group with link creation on. ${remedy}`,
         links,
         revoking,
         setRevoking,

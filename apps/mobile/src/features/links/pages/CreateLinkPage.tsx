@@ -13,7 +13,8 @@ import { useCreateLinkPage } from '../hooks/useCreateLinkPage';
 export function CreateLinkPage(): ReactElement {
     const { file, error, retry, online, form, result } = useCreateLinkPage();
     return (
-        <Page icon="link-variant-plus" overline="Send a file" title="Create Link">
+        // The result starts at its own top, with the focus that the form has dropped.
+        <Page key={result?.url} icon="link-variant-plus" overline="Send a file" title="Create Link">
             {file && (
                 <Section>
                     <FileHeading name={file.name}>

@@ -9,7 +9,7 @@ import { RevokeLinkDialog } from '../components/RevokeLinkDialog';
 import { useLinksPage } from '../hooks/useLinksPage';
 
 export function LinksPage(): ReactElement {
-    const { companyName, links, revoking, setRevoking, openLink, openMyBox } = useLinksPage();
+    const { companyName, obstacle, links, revoking, setRevoking, openLink, openMyBox } = useLinksPage();
     return (
         <Page icon="link-variant" overline={companyName} title="Links" layout="list">
             <DataList
@@ -19,9 +19,9 @@ export function LinksPage(): ReactElement {
                     <EmptyState
                         icon="link-variant"
                         message="You haven't shared any links"
-                        detail="A link lets someone without an account download one of your files."
+                        detail={obstacle ?? 'A link lets someone without an account download one of your files.'}
                     >
-                        <Button label="Open My Box" kind="secondary" onPress={openMyBox} />
+                        {!obstacle && <Button label="Open My Box" kind="secondary" onPress={openMyBox} />}
                     </EmptyState>
                 }
             />

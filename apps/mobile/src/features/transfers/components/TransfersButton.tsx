@@ -5,12 +5,12 @@ import Svg, { Circle } from 'react-native-svg';
 
 import type { ScreenName } from '../../../app/feature';
 import { useAppNavigation } from '../../../app/navigation/hooks';
+import { useHasTabBar } from '../../../app/navigation/tabs';
 import { useOnline } from '../../../app/state/services';
 import { Icon, type IconName } from '../../../components/Icon';
 import { Tappable } from '../../../components/Tappable';
 import { Words } from '../../../components/Words';
 import { colors, radius, shadows, space, TAB_BAR_PT, tones, type Tone } from '../../../styles/tokens';
-import { useIsWide } from '../../../styles/useIsWide';
 import { fractionOf, type QueueSummary } from '../domain/summary';
 import { describeQueue } from '../domain/wording';
 import { useQueueState } from '../hooks/useQueueState';
@@ -29,7 +29,7 @@ export function TransfersButton({ screenName }: { screenName: ScreenName }): Rea
     const { transfers, summary } = useQueueState();
     const { icon, tone } = lookOf(summary, useOnline());
     const insets = useSafeAreaInsets();
-    const aboveTabs = !useIsWide() && screenName === 'Home';
+    const aboveTabs = useHasTabBar() && screenName === 'Home';
     if (transfers.length === 0 || !SHOWN_ON.includes(screenName)) return null;
 
     const { ink } = tones[tone];
