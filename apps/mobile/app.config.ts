@@ -23,17 +23,21 @@ const config: ExpoConfig = {
         },
         // Expo's template and some libraries ask for these. Files and photos come through the system's pickers.
         blockedPermissions: [
-            'CAMERA',
-            'RECORD_AUDIO',
-            'SYSTEM_ALERT_WINDOW',
-            'READ_MEDIA_IMAGES',
-            'RECEIVE_BOOT_COMPLETED',
-            'VIBRATE',
-        ].map((name) => `android.permission.${name}`),
+            'android.permission.ACCESS_WIFI_STATE',
+            'android.permission.CAMERA',
+            'android.permission.READ_MEDIA_IMAGES',
+            'android.permission.RECEIVE_BOOT_COMPLETED',
+            'android.permission.RECORD_AUDIO',
+            'android.permission.SYSTEM_ALERT_WINDOW',
+            'android.permission.VIBRATE',
+            'com.google.android.c2dm.permission.RECEIVE',
+            'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+        ],
     },
     web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png', themeColor: CANVAS },
     plugins: [
         ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 160, backgroundColor: CANVAS }],
+        './plugins/withoutPush.cjs',
         ['expo-notifications', { icon: './assets/notification-icon.png', color: '#5CA8FF' }],
         [
             'expo-image-picker',
@@ -49,6 +53,7 @@ const config: ExpoConfig = {
         '@react-native-community/datetimepicker',
         './plugins/withTransferService.cjs',
         './plugins/withPrivateRecents.cjs',
+        './plugins/withoutBackups.cjs',
     ],
 };
 

@@ -64,6 +64,7 @@ async function run(): Promise<void> {
         });
         signal.throwIfAborted();
         if (options.app) {
+            console.log('Bundling the app, which takes a minute or two the first time…');
             stack.services.app = await serveDevApp({ port: ports.app, serverUrl: stack.serverUrl, stateDir, signal });
         }
         await announce(stack, options.app ? `http://localhost:${ports.app}` : null);

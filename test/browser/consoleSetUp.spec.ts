@@ -91,6 +91,7 @@ test('an admin sets up an empty company', async ({ page, company, stack }) => {
         await page.getByRole('switch', { name: 'Block screenshots' }).click();
         await button(page, 'Second factor: Optional').click();
         await pressInDialog(page, 'Required of admins');
+        await pressInDialog(page, 'Require it');
         await button(page, 'Longest idle time: Each user chooses').click();
         await pressInDialog(page, '1 hour');
         await button(page, 'Save password policy').click();

@@ -1,10 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import fs from 'node:fs';
 
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { fill, newCompany, openAppAs, press } from './support/app';
+import { fill, goBack, newCompany, openAppAs, press } from './support/app';
 import { offerDocuments, offerPhotos } from './support/native/files';
 import { phoneDisk } from './support/native/fileSystem';
 import { postedToWebView } from './support/native/preview';
@@ -18,7 +17,6 @@ async function uploadFrom(source: 'Files' | 'Camera roll') {
 
 test('files come from both pickers, a clash asks, and a selection is moved into a new folder', async () => {
     const { company } = await newCompany();
-    const onBack = jest.spyOn(BackHandler, 'addEventListener');
     await openAppAs(await company.addUser('ann'));
     await screen.findByText('No files yet — upload your first file');
 
@@ -43,8 +41,7 @@ test('files come from both pickers, a clash asks, and a selection is moved into 
 
     fireEvent(screen.getByText('notes.txt'), 'longPress');
     await screen.findByText('1 selected');
-    if (Platform.OS === 'android') act(() => void onBack.mock.lastCall[1]());
-    else await press('Stop selecting');
+    await goBack('Stop selecting');
     expect(screen.queryByText('1 selected')).not.toBeOnTheScreen();
 
     fireEvent(screen.getByText('IMG_0042.HEIC'), 'longPress');

@@ -8,9 +8,9 @@ import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-lo
 import * as ScreenCapture from 'expo-screen-capture';
 import { getItemAsync } from 'expo-secure-store';
 import { getReactNativePersistence } from 'firebase/auth';
-import { AccessibilityInfo, AppState, BackHandler, Linking, Modal, Platform } from 'react-native';
+import { AccessibilityInfo, AppState, Linking, Modal, Platform } from 'react-native';
 
-import { fill, newCompany, openApp, openAppAs, press, submitSignIn } from './support/app';
+import { fill, goBack, newCompany, openApp, openAppAs, press, submitSignIn } from './support/app';
 import { phoneDisk } from './support/native/fileSystem';
 
 const EMPTY_BOX = 'No files yet — upload your first file';
@@ -73,17 +73,11 @@ test('a rooted phone is refused, and a sound one sets up a second factor and sig
 test('Back leads from a later step of sign-in to its first', async () => {
     const { company } = await newCompany();
     await company.admin.call('setPolicy', { deviceMode: 'approval' });
-    const onBack = jest.spyOn(BackHandler, 'addEventListener');
     await openApp();
     await submitSignIn(company.admin.login);
     await screen.findByText('Device Pending');
 
-    if (Platform.OS === 'android') {
-        const pressBack = await waitFor(() => onBack.mock.lastCall[1]);
-        act(() => void pressBack());
-    } else {
-        await press('Back to sign-in');
-    }
+    await goBack('Back to sign-in');
     expect(await screen.findByLabelText('User ID')).toHaveDisplayValue('admin');
 });
 

@@ -19,19 +19,25 @@ const read = (file) => readFileSync(path.join(project, file), 'utf8');
 const manifest = read('android/app/src/main/AndroidManifest.xml');
 const infoPlist = read('ios/Stowgate/Info.plist');
 
-function permissions(removed) {
-    const declared = [...manifest.matchAll(/<uses-permission android:name="android\.permission\.(\w+)"([^>]*)>/g)];
-    return declared
-        .filter(([, , rest]) => rest.includes('tools:node="remove"') === removed)
-        .map(([, name]) => name)
-        .sort();
+/** Gradle merges each library's manifest into the app's, so theirs count too. */
+function permissions() {
+    const libraries = Object.keys(JSON.parse(read('package.json')).dependencies)
+        .map((name) => path.join(ROOT_DIR, 'node_modules', name, 'android/src/main/AndroidManifest.xml'))
+        .flatMap((file) => (existsSync(file) ? readFileSync(file, 'utf8') : []));
+    const tags = [manifest, ...libraries].join().match(/<uses-permission[^>]*>/g);
+    const nameIn = (tag) => /permission\.(\w+)"/.exec(tag)[1];
+    const removed = tags.filter((tag) => tag.includes('tools:node="remove"')).map(nameIn);
+    return [...new Set(tags.map(nameIn))].filter((name) => !removed.includes(name)).sort();
 }
 
-test('Android asks only for what the app uses, and is never backed up', () => {
-    expect(permissions(false)).toEqual([
+test('Android asks only for what the app uses', () => {
+    expect(permissions()).toEqual([
+        'ACCESS_NETWORK_STATE',
+        'DETECT_SCREEN_CAPTURE',
         'FOREGROUND_SERVICE',
         'FOREGROUND_SERVICE_DATA_SYNC',
         'INTERNET',
+        'POST_NOTIFICATIONS',
         'READ_EXTERNAL_STORAGE',
         'USE_BIOMETRIC',
         'USE_FINGERPRINT',
@@ -39,9 +45,18 @@ test('Android asks only for what the app uses, and is never backed up', () => {
         'WRITE_EXTERNAL_STORAGE',
     ]);
     expect(manifest.match(/_EXTERNAL_STORAGE" android:maxSdkVersion="32"/g)).toHaveLength(2);
-    expect(permissions(true)).toEqual(expect.arrayContaining(['CAMERA', 'RECORD_AUDIO', 'SYSTEM_ALERT_WINDOW']));
-    expect(manifest).toContain('android:allowBackup="false"');
     expect(manifest).toContain('android:foregroundServiceType="dataSync"');
+});
+
+test('no backup, and no copy to a new phone, takes what the app keeps', () => {
+    expect(manifest).toContain('android:allowBackup="false"');
+    expect(manifest).toContain('android:dataExtractionRules="@xml/data_extraction_rules"');
+    const [, transfer] = read('android/app/src/main/res/xml/data_extraction_rules.xml').split('<device-transfer>');
+    for (const domain of ['root', 'file', 'database', 'sharedpref'])
+        expect(transfer).toContain(`<exclude domain="${domain}"`);
+    expect(read('ios/Stowgate/AppDelegate.swift')).toMatch(
+        /documentDirectory.*isExcludedFromBackupKey\)\n +return super/,
+    );
 });
 
 test("Android's app switcher gets no picture of the app", () => {
@@ -53,6 +68,7 @@ test("iOS explains each permission in Stowgate's own words", () => {
     expect(infoPlist).toMatch(/NSPhotoLibraryUsageDescription<\/key>\s*<string>Stowgate opens your photos/);
     expect(infoPlist).toMatch(/NSFaceIDUsageDescription<\/key>\s*<string>Stowgate uses Face ID/);
     expect(infoPlist).not.toMatch(/NS(Camera|Microphone|Location\w*)UsageDescription/);
+    expect(read('ios/Stowgate/Stowgate.entitlements')).not.toContain('aps-environment');
 });
 
 test("both projects carry Stowgate's id, icons and splash", () => {

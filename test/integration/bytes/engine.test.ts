@@ -61,6 +61,19 @@ async function pausedUpload(job) {
 }
 
 describe('uploads', () => {
+    test('an upload that a restored database never knew starts again by itself', async () => {
+        const bytes = THREE_CHUNKS.subarray(0, CHUNK_BYTES + 1);
+        const job = { ...targetOf('restored.bin'), source: memorySource(bytes) };
+        const { reservedBytes } = await ann.stored();
+        await pausedUpload(job);
+        await stack.db.blobs.doc(job.uploadId).delete();
+        await stack.db.users.doc(ann.id).update({ reservedBytes });
+
+        const { fileId } = await engineFor(ann).upload(job);
+        expect(await comesBack(fileId, bytes)).toBe(true);
+        expect(await ann.stored()).toMatchObject({ reservedBytes });
+    });
+
     test.each([0, 1, CHUNK_BYTES - 1, CHUNK_BYTES, CHUNK_BYTES + 1])(
         'a file of %i bytes completes, is logged and comes back the same',
         async (size) => {

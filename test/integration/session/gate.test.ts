@@ -184,6 +184,8 @@ describe('throttling', () => {
         for (let poll = 0; poll < 7; poll += 1) expect(await outcome(admin, { device })).toBe('device_denied');
         await times(9, () => attempt(admin));
         expect((await attempt(admin)).refusal.message).toMatch(/^10 of your devices are already waiting/);
+        const named = new Set((await loginsOf(admin)).map(({ deviceId }) => deviceId));
+        expect(named).toEqual(new Set([null, ...(await devicesOf(admin)).map(({ id }) => id)]));
 
         await times(5, () => attempt(admin, WRONG));
         await admin.call('setPolicy', { deviceMode: 'open' });

@@ -173,6 +173,27 @@ test('whoever must have one sets it up at sign-in, and cannot turn it off', asyn
     expect(await outcome(ivy)).toBe('mfa_setup_required');
 });
 
+test('a stricter policy, or a promotion, signs out whoever then lacks a second factor, and nobody else', async () => {
+    const strict = await newCompany(stack);
+    const { admin } = strict;
+    const elsewhere = await signedInClient(stack, admin.login);
+    const [kim, lou] = [await strict.addUser('kim'), await strict.addUser('lou')];
+    const max = await protectedUser('max', strict);
+    const isSignedIn = ({ call }) =>
+        call('renewLease', {}).then(
+            () => true,
+            ({ message }) => (expect(message).toMatch(/^You now need a second factor/), false),
+        );
+    const signedIn = () => Promise.all([admin, elsewhere, kim, lou, max].map(isSignedIn));
+
+    await admin.call('setPolicy', { secondFactor: 'admins' });
+    expect(await signedIn()).toEqual([true, false, true, true, true]);
+    for (const { id } of [kim, max]) await admin.call('updateUser', { userId: id, role: 'admin' });
+    expect(await signedIn()).toEqual([true, false, false, true, true]);
+    await admin.call('setPolicy', { secondFactor: 'all' });
+    expect(await signedIn()).toEqual([true, false, false, false, true]);
+});
+
 test("an admin's resets are told at every sign-in for 30 days", async () => {
     const jon = await protectedUser('jon');
     await company.admin.call('resetPassword', { userId: jon.id, password: 'Reset-horse-44' });

@@ -1,6 +1,7 @@
 import { App } from '@stowgate/mobile/src/app/App';
 import { createAppServices } from '@stowgate/mobile/src/services/appServices';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform, RefreshControl } from 'react-native';
 
 const { outside } = globalThis;
 const opened = [];
@@ -28,6 +29,18 @@ export async function openApp() {
 
 export async function press(name: string | RegExp, role = 'button') {
     fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+/** Android's own Back, through whatever has claimed it. An iPhone has only the button on the screen. */
+export async function goBack(iosButton = 'Back') {
+    if (Platform.OS === 'ios') return press(iosButton);
+    // Lets the screen that has just appeared run its effects.
+    await act(async () => undefined);
+    await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+}
+
+export async function pullToRefresh() {
+    await act(async () => screen.UNSAFE_getAllByType(RefreshControl).at(-1).props.onRefresh());
 }
 
 export async function fill(label: string, text: string) {

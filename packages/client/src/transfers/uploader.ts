@@ -53,7 +53,8 @@ export function createUploader(line: Line, send: Sender): Uploader {
                 await line.retry(() => line.store.remove(uploadId), run.signal);
                 uploadId = platform.randomId();
                 target.onRestart?.(uploadId);
-                if (error.code === 'damaged') throw error;
+                // Chunks from before a restore of the database have lost their key, which one new start mends.
+                if (error.code === 'damaged' && starts > 1) throw error;
                 if (starts === MAX_STARTS) {
                     throw new Refusal('source_changed', 'The file keeps changing. Try again once it has been saved');
                 }

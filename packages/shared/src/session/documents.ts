@@ -32,6 +32,7 @@ const sessionEndSchema = z.enum([
     'password_changed',
     'password_reset',
     'second_factor_reset',
+    'second_factor_required',
 ]);
 export type SessionEnd = z.output<typeof sessionEndSchema>;
 

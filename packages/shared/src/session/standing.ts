@@ -11,6 +11,7 @@ const SESSION_ENDS: Record<SessionEnd, [RefusalCode, string?]> = {
     password_changed: ['signed_out', 'Your password was changed. Sign in again'],
     password_reset: ['signed_out', 'An administrator reset your password. Sign in with the new one'],
     second_factor_reset: ['signed_out', 'An administrator reset your second factor. Sign in again'],
+    second_factor_required: ['signed_out', 'You now need a second factor. Sign in again to set one up'],
 };
 
 /** The `sessionEnd` fact tells clients that the whole session is over, not just this request. */

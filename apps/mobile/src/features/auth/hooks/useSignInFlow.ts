@@ -1,8 +1,8 @@
 import { advanceSignIn, type Login, type Refusal, type SignInAnswer, type SignInState } from '@stowgate/shared';
-import { useCallback, useEffect, useRef, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useCallback, useRef, useState } from 'react';
 
 import { useClient, useServices } from '../../../app/state/services';
+import { useBackButton } from '../../../components/useBackButton';
 import { rememberLogin } from '../services/lastLogin';
 
 export interface SignInFlow {
@@ -41,14 +41,7 @@ export function useSignInFlow(endedBy: Refusal | null): [SignInState, SignInFlow
     }
 
     const canGoBack = state.phase !== 'credentials' && state.phase !== 'admitted';
-    useEffect(() => {
-        if (!canGoBack || Platform.OS !== 'android') return undefined;
-        const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-            startOver();
-            return true;
-        });
-        return () => subscription.remove();
-    }, [canGoBack, startOver]);
+    useBackButton(canGoBack ? startOver : null);
 
     return [state, { advance, startOver }];
 }

@@ -46,6 +46,16 @@ const QUESTIONS: [applies: (change: Partial<Policy>) => boolean, PolicyQuestion]
             confirmLabel: 'Allow all',
         },
     ],
+    [
+        ({ secondFactor }) => secondFactor === 'admins' || secondFactor === 'all',
+        {
+            icon: 'shield-key-outline',
+            title: 'Require a second factor?',
+            consequence:
+                'Whoever must have one and has none is signed out, desktop agents and their backups included. You stay signed in on this device.',
+            confirmLabel: 'Require it',
+        },
+    ],
 ];
 
 /** A change to who can get in is never made by one stray tap. */

@@ -36,7 +36,7 @@ export function SecurityPage(): ReactElement {
                 <Select
                     {...controlOf('secondFactor')}
                     choices={choicesOf(SECOND_FACTOR_LABELS)}
-                    hint="Whoever must have one sets it up at their next sign-in"
+                    hint="Whoever must have one, and has none, is signed out to set it up"
                 />
                 <Select
                     {...controlOf('idleMinutes')}

@@ -1,8 +1,8 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
 
 import { useAction } from '../../../app/state/useAction';
+import { useBackButton } from '../../../components/useBackButton';
 import type { Entry } from '../domain/entries';
 import type { Listing } from './useEntries';
 
@@ -37,15 +37,8 @@ export function useSelection({ rows, readAll }: Listing): Selection {
         setChosen(next.size > 0 ? next : null);
     }
 
-    useFocusEffect(
-        useCallback(() => {
-            if (!active || Platform.OS !== 'android') return undefined;
-            return BackHandler.addEventListener('hardwareBackPress', () => {
-                end();
-                return true;
-            }).remove;
-        }, [active, end]),
-    );
+    const isFocused = useIsFocused();
+    useBackButton(active && isFocused ? end : null);
 
     return {
         active,

@@ -5,10 +5,12 @@ import type { ServerParts } from '../../../parts';
 import { differences, policyFacts, target } from '../domain/auditFacts';
 import { requireAuthorAdmitted } from '../domain/requireAuthorAdmitted';
 import { changeAsAdmin, readSites, type Change } from './change';
+import { requireSecondFactors } from './requireSecondFactors';
 
 export function setPolicy(parts: ServerParts, caller: Caller, rules: CallInput<'setPolicy'>): Promise<void> {
     return changeAsAdmin(parts, caller, async (change) => {
         if (rules.networkEnforce) requireAuthorAdmitted(await readSites(parts, change), caller.ip, 'networkEnforce');
+        await requireSecondFactors(parts, change, caller, { ...change.company, ...rules });
         writePolicy(parts, change, rules);
     });
 }

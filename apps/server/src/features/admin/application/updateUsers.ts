@@ -8,6 +8,7 @@ import { differences, profileFacts, target } from '../domain/auditFacts';
 import { ownedBy } from '../domain/ownership';
 import { changeAsAdmin, type Change } from './change';
 import { claimLoginId, readGroupsOf, requireFittingRoleAndGroup, requireFreeLoginIds } from './checkProfiles';
+import { lacksRequiredFactor } from './requireSecondFactors';
 
 /** Edits all of the users or none. */
 export function updateUsers(parts: ServerParts, caller: Caller, edits: UserEdit[]): Promise<void> {
@@ -31,7 +32,12 @@ export function updateUsers(parts: ServerParts, caller: Caller, edits: UserEdit[
         // A guest's sessions ended with their access, and a later end date must not revive them.
         const lapsed = pairs.filter(({ before }) => before.status === 'active' && accountBar(before, clock.now()));
         const sessions = await Promise.all(lapsed.map(({ before }) => liveSessionsOf(parts, transaction, before.id)));
+        const exposed = pairs.filter(
+            ({ before, after }) => !lacksRequiredFactor(company, before) && lacksRequiredFactor(company, after),
+        );
+        const unprotected = await Promise.all(exposed.map(({ after }) => liveSessionsOf(parts, transaction, after.id)));
 
+        endSessions(parts, transaction, unprotected.flat(), 'second_factor_required');
         endSessions(parts, transaction, sessions.flat(), 'deactivated');
         for (const { before, profile, after } of pairs) {
             requireFittingRoleAndGroup(after, groups);

@@ -37,6 +37,8 @@ export interface Attempt {
 export interface Records {
     user: Snapshot<User>;
     device: Snapshot<Device>;
+    /** Also true once the gate has put a new device in its batch. */
+    isDeviceStored: boolean;
     factor: Snapshot<SecondFactor>;
     credential: Snapshot<Credential>;
     deviceSessions: Session[];
@@ -83,5 +85,5 @@ export async function readRecords(parts: ServerParts, { userId, deviceId, ip }: 
         readThrottle(parts, isKnownDevice ? deviceLimits(userId, deviceId) : strangerLimits(userId, ip)),
     ]);
     const deviceSessions = sessions.docs.map((session) => session.data());
-    return { user, device, factor, credential, deviceSessions, throttle };
+    return { user, device, isDeviceStored: device.exists, factor, credential, deviceSessions, throttle };
 }

@@ -52,7 +52,13 @@ export async function passGate(
     const person = { user, company, deviceId, ip };
     const state = deviceStateUnder(company, records.device.data());
     const finishCodeStep = passCodeStep(parts, batch, person, { factor, code: request.code, deviceState: state });
-    await passDeviceStep(parts, batch, user, { seen: records.device, identity: request.device, state });
+    await storeDevice(parts, batch, user, { seen: records.device, identity: request.device, state });
+    records.isDeviceStored = true;
+    if (state !== 'approved') {
+        throw new Refusal('device_denied', undefined, {
+            facts: { deviceName: request.device.name, deviceState: state },
+        });
+    }
 
     if (request.newPassword !== undefined && verdict === 'right') {
         requireAsSeen(batch, records.credential);
@@ -67,7 +73,7 @@ export async function passGate(
     return { user, recoveryCodes: mustSetUp ? await passSetUpStep(parts, batch, person, request.code) : undefined };
 }
 
-async function passDeviceStep(
+async function storeDevice(
     { db, clock }: ServerParts,
     batch: WriteBatch,
     { id: userId, companyId }: User,
@@ -84,9 +90,6 @@ async function passDeviceStep(
     const lastSeenAt = clock.now();
     const createdAt = seen.data()?.createdAt ?? lastSeenAt;
     replaceSeen(batch, seen, { id: seen.id, companyId, userId, name, type, state, createdAt, lastSeenAt });
-    if (state !== 'approved') {
-        throw new Refusal('device_denied', undefined, { facts: { deviceName: name, deviceState: state } });
-    }
 }
 
 async function passSetUpStep(

@@ -21,8 +21,6 @@ import { endSessions } from './endSessions';
 import { passGate } from './passGate';
 import { freshLease } from './renewLease';
 
-const RESULTS_FROM_DEVICE_STEP: LoginResult[] = ['device_denied', 'password_expired', 'success'];
-
 /** Serves `signIn` and the signed-out password change. Whatever the outcome, it is one commit with its log row. */
 export async function signIn(parts: ServerParts, { ip }: Visitor, request: GateRequest): Promise<Admission> {
     const attempt = await openAttempt(parts, ip, request);
@@ -91,14 +89,13 @@ function logAttempt(
     const { company, request, deviceId, ip, siteName, location } = attempt;
     if (!company) return;
     const user = records.user.data();
-    const storedNow = RESULTS_FROM_DEVICE_STEP.includes(result) && !request.device.rooted;
     logLogin(parts, batch, {
         companyId: company.id,
         userId: user?.id ?? null,
         userName: user?.name ?? null,
         loginIdTried: request.user,
         result,
-        deviceId: records.device.exists || storedNow ? deviceId : null,
+        deviceId: records.isDeviceStored ? deviceId : null,
         deviceLabel: request.device.name,
         deviceType: request.device.type,
         ip,
