@@ -72,6 +72,7 @@ function rowsIn(about: string, rootOf: (office: Office) => string, uploaders: Ac
             },
             { allowed: downloaders, inertIds: ['folderIds.0', 'after.folder.id', 'after.file.id'] },
         ),
+        row('countEntries', (_office, rootId) => ({ rootId }), { allowed: downloaders }),
         row('createFolder', folderForm, { creates: true, inertIds: ['requestId'] }),
         row('ensureFolders', ({ newName }, parentId) => ({ items: [{ parentId, name: newName() }] })),
         row('renameEntry', async (office, root) => ({ ...(await aFolder(office, root)), name: office.newName() })),

@@ -55,12 +55,18 @@ export const listingCalls = {
         }),
         z.object({ items: z.array(listedItemSchema) }),
     ),
-    /** A page of what some folders of one root hold, in the order of the names. With `next`, ask again `after` it. */
+    /** The files and folders of a whole root, its Trash included. */
+    countEntries: defineCall('member', z.object(inRoot), z.object({ count: z.int() })),
+    /** A page of what some folders of a root hold, or all of them, by name. With `next`, ask again `after` it. */
     listFolders: defineCall(
         'member',
         z.object({
             ...inRoot,
-            folderIds: z.array(idSchema).min(1).max(MAX_IN_VALUES, `List at most ${MAX_IN_VALUES} folders in one call`),
+            folderIds: z
+                .array(idSchema)
+                .min(1)
+                .max(MAX_IN_VALUES, `List at most ${MAX_IN_VALUES} folders in one call`)
+                .optional(),
             after: cursorsSchema.optional(),
         }),
         z.object({

@@ -3,10 +3,14 @@ import { MAX_IN_VALUES, type CallRequest, type ListedItem } from '@stowgate/shar
 import DataLoader from 'dataloader';
 import pLimit from 'p-limit';
 
-const CALLS_AT_ONCE = 8;
+const CALLS_AT_ONCE = 3;
+/** Bounds the reads that are wasted where the rest of the root turns out not to be wanted. */
+const ROWS_WORTH_A_FOLDER = 100;
 
 export type RemoteItem = ListedItem;
 export type RemoteFile = Extract<RemoteItem, { kind: 'file' }>;
+
+type ItemsByFolder = Map<string, RemoteItem[]>;
 
 export interface FolderReader {
     /** The folders and then the files, each in the order of their names. */
@@ -15,18 +19,35 @@ export interface FolderReader {
     find(folderId: string, names: string[]): Promise<RemoteItem[]>;
 }
 
-/** Reads the folders of one root. Those that are listed together share their calls. */
+/**
+ * Reads the folders of one root. Those that are listed together share their calls, and a walk that proves to cover
+ * much of the root reads all of it, which spares it a round trip for each level.
+ */
 export function createFolderReader({ call }: CallClient, rootId: string): FolderReader {
     const inTurn = pLimit(CALLS_AT_ONCE);
+    let foldersAsked = 0;
+    let rootSize: Promise<{ count: number }> | undefined;
+    let wholeRoot: Promise<ItemsByFolder> | undefined;
 
-    async function listAll(folderIds: string[]): Promise<RemoteItem[][]> {
-        const items = new Map(folderIds.map((id) => [id, [] as RemoteItem[]]));
+    async function readItems(folderIds?: string[]): Promise<ItemsByFolder> {
+        const items: ItemsByFolder = new Map();
         let after: CallRequest<'listFolders'>['after'];
         do {
             const { rows, next } = await call('listFolders', { rootId, folderIds, after });
-            for (const { folderId, item } of rows) items.get(folderId)?.push(item);
+            for (const { folderId, item } of rows) {
+                if (!items.has(folderId)) items.set(folderId, []);
+                items.get(folderId)?.push(item);
+            }
             after = next;
         } while (after);
+        return items;
+    }
+
+    async function listAll(folderIds: string[]): Promise<RemoteItem[][]> {
+        const coversMuch =
+            foldersAsked > MAX_IN_VALUES &&
+            (await (rootSize ??= call('countEntries', { rootId }))).count <= foldersAsked * ROWS_WORTH_A_FOLDER;
+        const items = await (coversMuch ? (wholeRoot ??= readItems()) : readItems(folderIds));
         return folderIds.map((id) => items.get(id)?.sort(foldersFirst) ?? []);
     }
 
@@ -35,7 +56,10 @@ export function createFolderReader({ call }: CallClient, rootId: string): Folder
         cache: false,
     });
     return {
-        list: (folderId) => loader.load(folderId),
+        list(folderId) {
+            foldersAsked += 1;
+            return loader.load(folderId);
+        },
         find: async (folderId, names) =>
             names.length === 0 ? [] : (await inTurn(() => call('findNames', { rootId, folderId, names }))).items,
     };

@@ -1,6 +1,7 @@
 import type { Handlers } from '../../../api/handlers';
 import { cancelUpload } from '../application/cancelUpload';
 import { completeUpload } from '../application/completeUpload';
+import { countEntries } from '../application/countEntries';
 import { createFolder, ensureFolders } from '../application/createFolders';
 import { emptyTrash } from '../application/emptyTrash';
 import { findNames } from '../application/findNames';
@@ -20,6 +21,7 @@ import { trashEntries } from '../application/trashEntries';
 export const fileHandlers = {
     cancelUpload,
     completeUpload,
+    countEntries,
     createFolder,
     ensureFolders,
     emptyTrash,

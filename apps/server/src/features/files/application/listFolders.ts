@@ -40,11 +40,8 @@ async function pageOf(
     const cursor = after?.[kind];
     if (cursor === null) return { rows: [], next: null };
     const { list, parentField, schema } = LISTS[kind];
-    const children = entriesIn(db, list)
-        .withConverter(null)
-        .where('rootId', '==', rootId)
-        .where(parentField, 'in', folderIds)
-        .where('deletedAt', '==', null)
+    const live = entriesIn(db, list).withConverter(null).where('rootId', '==', rootId).where('deletedAt', '==', null);
+    const children = (folderIds ? live.where(parentField, 'in', folderIds) : live)
         .orderBy('sortKey')
         .orderBy(FieldPath.documentId())
         .select(parentField, 'sortKey', ...Object.keys(schema.shape))
@@ -52,10 +49,12 @@ async function pageOf(
     const { docs } = await (cursor ? children.startAfter(cursor.sortKey, cursor.id) : children).get();
     const last = docs[PAGE_ROWS - 1];
     return {
-        rows: docs.map((row) => ({
-            folderId: String(row.get(parentField)),
-            item: schema.parse({ ...row.data(), kind }),
-        })),
+        rows: docs
+            .filter(({ id }) => id !== rootId)
+            .map((row) => ({
+                folderId: String(row.get(parentField)),
+                item: schema.parse({ ...row.data(), kind }),
+            })),
         next: last ? { sortKey: String(last.get('sortKey')), id: last.id } : null,
     };
 }

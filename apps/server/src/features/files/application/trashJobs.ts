@@ -21,6 +21,7 @@ import { charge } from './usage';
 /** Releasing only reads its entries, while purging makes several writes for each. */
 const ENTRIES_A_COMMIT = { release: 1000, purge: PURGES_A_COMMIT };
 const QUERIES_A_COMMIT = 10;
+const SUMS_A_COMMIT = 3;
 const JOBS_AT_ONCE = 8;
 
 type Visit = TrashJob['pending'][number];
@@ -120,7 +121,7 @@ async function walk(
         const visit = pending.pop();
         if (!visit) break;
         if (job.stage === 'release' && job.ownerUserId && visit.list === 'files' && !visit.afterId) {
-            unread.push(visit);
+            if (unread.push(visit) === SUMS_A_COMMIT) break;
             continue;
         }
         const pageSize = visit.list === 'files' ? most - entries.length : MAX_BATCH_ITEMS;
