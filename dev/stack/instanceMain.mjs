@@ -9,4 +9,6 @@ import { getTestServer } from '@google-cloud/functions-framework/testing';
 const [sourceDir, name, port] = process.argv.slice(2);
 const functions = await import(pathToFileURL(path.join(sourceDir, 'index.js')).href);
 http(name, functions[name]);
-getTestServer(name).listen(Number(port), '127.0.0.1');
+const server = getTestServer(name).listen(Number(port), '127.0.0.1');
+// The front closes idle connections. If this did too, a busy front would now and then write into a closed one.
+server.keepAliveTimeout = 0;

@@ -81,3 +81,13 @@ test('a browser may remember its leave to call', async () => {
     expect(answer.headers.get('access-control-allow-origin')).toBe(stack.appUrl);
     expect(answer.headers.get('access-control-max-age')).toBe('86400');
 });
+
+test('reads that are asked for together share a round trip, and each asker gets its own documents', async () => {
+    const { db } = stack.parts;
+    const roundTrips = vi.spyOn(db.firestore, 'getAll');
+    const asks = [[ann.id, company.admin.id], [randomUUID()], [company.admin.id, ann.id, ann.id]];
+    const answers = await Promise.all(asks.map((ids) => db.getAll(...ids.map((id) => db.users.doc(id)))));
+    expect(answers.map((snapshots) => snapshots.map(({ id }) => id))).toEqual(asks);
+    expect(roundTrips.mock.calls.filter((refs) => refs.length >= asks.flat().length)).toHaveLength(1);
+    roundTrips.mockRestore();
+});

@@ -1,4 +1,5 @@
 import { collections, parseDocument, type CollectionName, type DocumentOf } from '@stowgate/shared';
+import DataLoader from 'dataloader';
 import type {
     CollectionReference,
     DocumentReference,
@@ -6,6 +7,8 @@ import type {
     Firestore,
     UpdateData,
 } from 'firebase-admin/firestore';
+
+const ASKS_A_ROUND_TRIP = 40;
 
 export type Database = { firestore: Firestore } & Reader & {
         [Name in CollectionName]: CollectionReference<DocumentOf<Name>, DocumentOf<Name>>;
@@ -33,7 +36,22 @@ export function openDatabase(firestore: Firestore): Database {
             fromFirestore: (snapshot) => parseDocument(name, snapshot.data()),
         }),
     ]);
-    return { firestore, getAll: (...refs) => firestore.getAll(...refs), ...Object.fromEntries(typed) } as Database;
+    return { firestore, ...sharedReader(firestore), ...Object.fromEntries(typed) } as Database;
+}
+
+/**
+ * Requests that read in the same turn of the event loop share one round trip, which costs the process far more than a
+ * document does. Nothing is cached, and each request's documents still come from one moment.
+ */
+function sharedReader(firestore: Firestore): Reader {
+    const loader = new DataLoader(
+        async (asks: readonly DocumentReference[][]) => {
+            const snapshots = await firestore.getAll(...asks.flat());
+            return asks.map(({ length }) => snapshots.splice(0, length));
+        },
+        { cache: false, maxBatchSize: ASKS_A_ROUND_TRIP, batchScheduleFn: (dispatch) => setImmediate(dispatch) },
+    );
+    return { getAll: (...refs) => loader.load(refs) };
 }
 
 type ContentsOf<Refs> = {

@@ -28,7 +28,7 @@ export async function requestDownload(
     const fileIds = items.map(({ fileId }) => fileId);
     const files = await openFiles(parts, caller.user, fileIds, 'download');
     const rows = new Map<string, Row>();
-    const results = await eachItem(items, async ({ downloadId, fileId, versionId }, position) => {
+    const results = await eachItem(caller, items, async ({ downloadId, fileId, versionId }, position) => {
         const file = files[position] ?? new Refusal('not_found');
         if (isRefusal(file)) throw file;
         const { storageRef, sizeBytes, checksum, sourceModifiedMs } = await contentOf(parts, file, versionId);

@@ -30,7 +30,7 @@ export async function serveRanges(
         throw new Refusal('over_limit', `Ask for at most ${CHUNK_BYTES} bytes in one request`);
     }
     const ticketed = await ticketedBlobs(parts, caller, new Set(wanted.map(({ ref }) => ref)));
-    return eachItem(wanted, async (range) => {
+    return eachItem(caller, wanted, async (range) => {
         if (idSchema.safeParse(range.ref).success) return readRelayed(parts, caller, range);
         const blob = ticketed.get(range.ref) ?? unlogged();
         if (isRefusal(blob)) throw blob;

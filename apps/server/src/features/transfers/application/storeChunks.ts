@@ -37,7 +37,7 @@ export async function storeChunks(
         parts,
         records.flatMap((blob) => (blob?.ownerUserId === caller.user.id ? blob : [])),
     );
-    return eachItem(chunks, async ({ head, bytes }, position) => {
+    return eachItem(caller, chunks, async ({ head, bytes }, position) => {
         const blob = ownBlob(caller, records[position]);
         if (blob.state !== 'open') throw new Refusal('conflict', 'This upload is already complete');
         // Completion checks this too, but a large file should not be sent to its end first.
