@@ -50,7 +50,11 @@ test('the focus follows screens and dialogs, and outcomes are announced', async 
     await expect(entry(page, 'Temps')).toBeFocused();
 });
 
-test('Tab goes through a long list in its order, and back', async ({ page, stack, company }) => {
+test('Tab goes through a long list in its order and back, and no window cuts its rows', async ({
+    page,
+    stack,
+    company,
+}) => {
     const names = Array.from({ length: 30 }, (_row, number) => `Person ${number}.`);
     await storeEvents(
         stack,
@@ -70,6 +74,13 @@ test('Tab goes through a long list in its order, and back', async ({ page, stack
             await pressKeys(page, key);
             await expect(focused(page)).toContainText(name);
         }
+    }
+
+    for (const width of [900, 1200]) {
+        await page.setViewportSize({ width, height: 600 });
+        await expect(page.getByRole('tab', { name: 'Dashboard' })).toBeVisible();
+        await expect(page.getByTestId('stowgate.table.row').first()).toBeVisible({ visible: width === 1200 });
+        await expect.poll(() => page.evaluate(findSpoiledText)).toEqual([]);
     }
 });
 

@@ -8,6 +8,9 @@ import { ListRow, type ListRowProps } from './ListRow';
 import { Tappable } from './Tappable';
 import { Words } from './Words';
 
+/** In a narrower window the side bar leaves six columns too little room for their times and pills. */
+const TABLE_FROM_PT = 1200;
+
 export interface Column<Item> {
     title: string;
     /** Its share of the width. */
@@ -27,7 +30,7 @@ export interface DataTableProps<Item> extends Omit<DataListProps<Item>, 'renderR
 /** A table on a wide screen, and rows on a phone. */
 export function DataTable<Item extends { id: string }>(props: DataTableProps<Item>): ReactElement {
     const { columns, row, onOpen, actions, ...list } = props;
-    const isWide = useIsWide();
+    const isWide = useIsWide(TABLE_FROM_PT);
 
     function phoneRow(item: Item): ReactElement {
         return <ListRow {...row(item)} onPress={onOpen && (() => onOpen(item))} actions={actions?.(item)} />;

@@ -85,6 +85,7 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         gap: space.sm,
         minHeight: 50,
+        paddingVertical: 12,
         paddingHorizontal: space.md,
         borderRadius: radius.md,
     },

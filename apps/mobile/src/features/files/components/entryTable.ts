@@ -9,6 +9,6 @@ export const entryTable = StyleSheet.create({
     name: { flex: 3, minWidth: 0 },
     size: { width: 72 },
     modified: { width: 140 },
-    extra: { flex: 1, minWidth: 0 },
+    extra: { flex: 1, minWidth: 88 },
     actions: { minWidth: TOUCH_TARGET_PT, alignItems: 'flex-end' },
 });
