@@ -32,7 +32,7 @@ afterAll(() => stopAgents().then(() => stack.stop()));
 async function run(args) {
     const output = { stdout: '', stderr: '' };
     const spies = Object.keys(output).map((name) =>
-        vi.spyOn(process, name, 'get').mockReturnValue({ write: (text) => (output[name] += text) }),
+        vi.spyOn(process[name], 'write').mockImplementation((text) => Boolean((output[name] += text))),
     );
     const startedIn = process.cwd();
     process.chdir(pc.dir);
@@ -172,6 +172,18 @@ test('a backup goes in batches and comes back the same, and a second run sends n
     const rows = await countOf(stack.db.transferEvents);
     expect(await ok('backup', 'tree', '/My Box/Tree')).toBe('Sent 0 files (0 B), 122 already there\n');
     expect(await countOf(stack.db.transferEvents)).toBe(rows);
+});
+
+test('a walk outlasts a listing that is lost once, and a root that cannot be counted', async () => {
+    await pc.write(Object.fromEntries(Array.from({ length: 35 }, (_, index) => [`wide/${index}/a.txt`, 'a'])));
+    await ok('put', 'wide', '/My Box');
+    const toLose = new Set(['listFolders', 'findNames']);
+    stack.front.mishapFor = ({ url }) =>
+        toLose.delete(path.basename(url)) || url.endsWith('countEntries')
+            ? { kind: 'answer', status: 503, html: 'Service Unavailable' }
+            : undefined;
+    expect(await ok('put', 'wide', '/My Box')).toBe('Sent 0 files (0 B), 35 already there\n');
+    expect(toLose.size).toBe(0);
 });
 
 test('a backup keeps versions, never deletes, loses no awkward name, and goes on past what it cannot read', async () => {

@@ -1,6 +1,8 @@
+import { randomBytes } from 'node:crypto';
 import { readdir, readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 
+import { CHUNK_BYTES } from '@stowgate/shared';
 import { TOTP } from 'otpauth';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
@@ -88,10 +90,29 @@ test('a lock stops serve and backup --watch, and later commands say why', async 
     expect(await pc.run(['ls', '/My Box'])).toMatchObject(locked);
 });
 
+test('the built agent outlasts a reply that is cut short, and stops at a lock that it has no listener for', async () => {
+    const dan = await company.addUser('dan');
+    const pc = await signedInPc(stack, dan);
+    await pc.write({ 'big.bin': randomBytes(CHUNK_BYTES) });
+    await pc.ok('put', 'big.bin', '/My Box');
+    let locking;
+    stack.front.mishapFor = ({ url }) => {
+        if (!url.endsWith('/chunk')) return undefined;
+        locking ??= company.admin.call('lockUser', { userId: dan.id });
+        return { kind: 'cutReply', afterBytes: 100_000 };
+    };
+    const ended = await pc.run(['get', '/My Box/big.bin', 'out']);
+    stack.front.mishapFor = () => undefined;
+    await locking;
+    expect(ended).toMatchObject({ code: 1, stderr: 'stowgate: Account locked by administrator\n' });
+});
+
 test('outside the registered networks, or with no server, a command says so and keeps its session', async () => {
     const pc = await signedInPc(stack, company.admin);
     await stack.db.companies.doc(company.id).update({ networkEnforce: true });
-    expect(await pc.run(['status'])).toMatchObject({ code: 1, stderr: expect.stringContaining('this network') });
+    for (const refused of await Promise.all([pc.run(['status']), pc.run(['ls', '/'])])) {
+        expect(refused).toMatchObject({ code: 1, stderr: expect.stringContaining('this network') });
+    }
     await stack.db.companies.doc(company.id).update({ networkEnforce: false });
 
     stack.front.mishapFor = () => ({ kind: 'answer', status: 403, html: '<h1>Hotel Wi-Fi</h1>' });

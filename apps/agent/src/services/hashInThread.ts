@@ -1,7 +1,9 @@
-import { once } from 'node:events';
 import { MessageChannel, Worker, type MessagePort } from 'node:worker_threads';
 
-import type { Chunk } from '@stowgate/shared';
+import { Refusal, type Chunk } from '@stowgate/shared';
+
+import { reasonOf } from '../app/errors';
+import { printNote } from '../terminal/output';
 
 interface Task {
     bytes: Uint8Array<ArrayBuffer>;
@@ -10,15 +12,22 @@ interface Task {
 
 let thread: Worker | undefined;
 
-export async function hashInThread(bytes: Uint8Array): Promise<Chunk> {
-    // The agent is one file, so the thread starts from a function's text.
-    thread ??= new Worker(`(${hashWhatArrives.toString()})()`, { eval: true, execArgv: [] });
-    thread.unref();
+export function hashInThread(bytes: Uint8Array): Promise<Chunk> {
     const { port1: replies, port2: replyPort } = new MessageChannel();
-    thread.postMessage({ bytes, replyPort }, [bytes.buffer as ArrayBuffer, replyPort]);
-    const [chunk] = (await once(replies, 'message')) as [Chunk];
-    replies.close();
-    return chunk;
+    return new Promise<Chunk>((resolve, reject) => {
+        replies.once('message', resolve);
+        // A thread that dies closes the port of every task that it had or was about to get.
+        replies.once('close', () => reject(new Refusal('internal', 'The thread that works out checksums stopped')));
+        (thread ??= startThread()).postMessage({ bytes, replyPort }, [bytes.buffer as ArrayBuffer, replyPort]);
+    }).finally(() => replies.close());
+}
+
+function startThread(): Worker {
+    // The agent is one file, so the thread starts from a function's text.
+    const started = new Worker(`(${hashWhatArrives.toString()})()`, { eval: true, execArgv: [] });
+    started.on('error', (error) => printNote(`A checksum failed: ${reasonOf(error)}`));
+    started.on('exit', () => (thread = undefined)).unref();
+    return started;
 }
 
 /** Runs in the thread, where nothing else of this file exists. */

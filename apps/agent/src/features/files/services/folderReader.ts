@@ -1,5 +1,5 @@
-import type { CallClient } from '@stowgate/client';
-import { MAX_IN_VALUES, type CallRequest, type ListedItem } from '@stowgate/shared';
+import { isPassing, type CallClient } from '@stowgate/client';
+import { MAX_IN_VALUES, withRetries, type CallRequest, type ListedItem } from '@stowgate/shared';
 import DataLoader from 'dataloader';
 import pLimit from 'p-limit';
 
@@ -23,17 +23,26 @@ export interface FolderReader {
  * Reads the folders of one root. Those that are listed together share their calls, and a walk that proves to cover
  * much of the root reads all of it, which spares it a round trip for each level.
  */
-export function createFolderReader({ call }: CallClient, rootId: string): FolderReader {
+export function createFolderReader({ call }: CallClient, rootId: string, signal?: AbortSignal): FolderReader {
+    const ask: CallClient['call'] = (name, input) => withRetries(() => call(name, input), { isPassing, signal });
     const inTurn = pLimit(CALLS_AT_ONCE);
     let foldersAsked = 0;
-    let rootSize: Promise<{ count: number }> | undefined;
+    let rootSize: Promise<number> | undefined;
     let wholeRoot: Promise<ItemsByFolder> | undefined;
+
+    /** A very large root may take too long to count. The walk then goes on folder by folder. */
+    function countRoot(): Promise<number> {
+        return call('countEntries', { rootId }).then(
+            ({ count }) => count,
+            () => Infinity,
+        );
+    }
 
     async function readItems(folderIds?: string[]): Promise<ItemsByFolder> {
         const items: ItemsByFolder = new Map();
         let after: CallRequest<'listFolders'>['after'];
         do {
-            const { rows, next } = await call('listFolders', { rootId, folderIds, after });
+            const { rows, next } = await ask('listFolders', { rootId, folderIds, after });
             for (const { folderId, item } of rows) {
                 if (!items.has(folderId)) items.set(folderId, []);
                 items.get(folderId)?.push(item);
@@ -45,8 +54,7 @@ export function createFolderReader({ call }: CallClient, rootId: string): Folder
 
     async function listAll(folderIds: string[]): Promise<RemoteItem[][]> {
         const coversMuch =
-            foldersAsked > MAX_IN_VALUES &&
-            (await (rootSize ??= call('countEntries', { rootId }))).count <= foldersAsked * ROWS_WORTH_A_FOLDER;
+            foldersAsked > MAX_IN_VALUES && (await (rootSize ??= countRoot())) <= foldersAsked * ROWS_WORTH_A_FOLDER;
         const items = await (coversMuch ? (wholeRoot ??= readItems()) : readItems(folderIds));
         return folderIds.map((id) => items.get(id)?.sort(foldersFirst) ?? []);
     }
@@ -61,7 +69,7 @@ export function createFolderReader({ call }: CallClient, rootId: string): Folder
             return loader.load(folderId);
         },
         find: async (folderId, names) =>
-            names.length === 0 ? [] : (await inTurn(() => call('findNames', { rootId, folderId, names }))).items,
+            names.length === 0 ? [] : (await inTurn(() => ask('findNames', { rootId, folderId, names }))).items,
     };
 }
 

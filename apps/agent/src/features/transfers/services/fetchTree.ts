@@ -28,9 +28,10 @@ export function fetchTree(
     overwrite: boolean,
 ): Promise<Tally> {
     const engine = engineFor(client);
-    const reader = createFolderReader(client, top.rootId);
 
     return runTreeJob(async (job) => {
+        const reader = createFolderReader(client, top.rootId, job.signal);
+
         async function fetchFile(file: RemoteFile, target: string, partials: string[]): Promise<void> {
             const present = await lstat(target).catch(nullIfMissing);
             if (present?.isDirectory()) throw new Refusal('conflict', 'a folder of that name is already there');

@@ -48,35 +48,35 @@ export async function sendTree(
         openTarget(client, remoteFolder, makeFolder),
         createUploadIdChooser(client),
     ]);
-    const reader = createFolderReader(client, target.rootId);
-
-    async function compareByName(folderId: string, entries: LocalEntry[]): Promise<Comparison> {
-        const sent = entries.filter(({ localPath }) => scope?.reaches(localPath) ?? true);
-        return { folderId, entries, sent, items: await itemsBearingOn(reader, { folderId, mode, entries, sent }) };
-    }
-
-    async function compareTop(): Promise<Comparison> {
-        if (!target.isNew && (scope || mode !== 'backup')) return compareByName(target.id, top);
-        return {
-            folderId: target.id,
-            entries: top,
-            sent: top,
-            items: target.isNew ? [] : await reader.list(target.id),
-        };
-    }
-
-    async function compare({ label, parentId, name, id }: Subfolder): Promise<Comparison> {
-        if (id && scope && !scope.covers(label)) return compareByName(id, await entriesIn(label));
-        const [entries, folderId, items] = await Promise.all([
-            entriesIn(label),
-            id ?? makeFolder(parentId, [name]),
-            id ? reader.list(id) : [],
-        ]);
-        return { folderId, entries, sent: entries, items };
-    }
 
     return runTreeJob(async (job) => {
+        const reader = createFolderReader(client, target.rootId, job.signal);
         const sendFile = createFileSender(client, job, mode, chooseUploadId);
+
+        async function compareByName(folderId: string, entries: LocalEntry[]): Promise<Comparison> {
+            const sent = entries.filter(({ localPath }) => scope?.reaches(localPath) ?? true);
+            return { folderId, entries, sent, items: await itemsBearingOn(reader, { folderId, mode, entries, sent }) };
+        }
+
+        async function compareTop(): Promise<Comparison> {
+            if (!target.isNew && (scope || mode !== 'backup')) return compareByName(target.id, top);
+            return {
+                folderId: target.id,
+                entries: top,
+                sent: top,
+                items: target.isNew ? [] : await reader.list(target.id),
+            };
+        }
+
+        async function compare({ label, parentId, name, id }: Subfolder): Promise<Comparison> {
+            if (id && scope && !scope.covers(label)) return compareByName(id, await entriesIn(label));
+            const [entries, folderId, items] = await Promise.all([
+                entriesIn(label),
+                id ?? makeFolder(parentId, [name]),
+                id ? reader.list(id) : [],
+            ]);
+            return { folderId, entries, sent: entries, items };
+        }
 
         async function sendEntries({ folderId, entries, sent, items }: Comparison): Promise<Subfolder[]> {
             const byKey = <Item extends RemoteItem>(some: Item[]): Map<string, Item> =>

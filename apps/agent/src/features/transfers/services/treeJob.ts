@@ -20,6 +20,8 @@ export interface FileWork {
 
 /** In all of these a failure is put down to `label`, and the job goes on. */
 export interface TreeJob {
+    /** Aborts once the whole job has failed or been stopped. */
+    signal: AbortSignal;
     /** Visits many folders at a time, so that their calls and queries can be shared. `visit` gives the subfolders. */
     walk<Folder extends { label: string }>(top: Folder[], visit: (folder: Folder) => Promise<Folder[]>): Promise<void>;
     /**
@@ -65,6 +67,7 @@ export async function runTreeJob(plan: (job: TreeJob) => Promise<void>, stopped?
             });
 
         await plan({
+            signal,
             async walk(top, visit) {
                 let waiting = top;
                 while (waiting.length > 0 && !signal.aborted) {
