@@ -1,5 +1,5 @@
 import { CommonActions, useRoute } from '@react-navigation/native';
-import { useDeferredValue, useEffect } from 'react';
+import { useDeferredValue, useEffect, useRef } from 'react';
 
 import { useIsWide } from '../../styles/useIsWide';
 import { forStaff } from '../feature';
@@ -19,9 +19,12 @@ export function useTabOfRoot(knownRootId: string | undefined): void {
     const { myBoxId } = useAccount().user;
     // Not with the first render: a navigator that is mounting then overwrites its state.
     const rootId = useDeferredValue(knownRootId ?? null, null);
+    // Once only: Back should lead to where the user came from, also after Trash has switched to another root.
+    const isLaid = useRef(false);
     useEffect(() => {
         const [home, first] = navigation.getState().routes;
-        if (!rootId || first?.key !== key) return;
+        if (!rootId || first?.key !== key || isLaid.current) return;
+        isLaid.current = true;
         const screen = rootId === myBoxId ? 'MyBox' : 'Shared';
         const beneath = home?.state?.routes[home.state.index ?? 0]?.name ?? 'MyBox';
         if (screen !== beneath) navigation.dispatch({ ...CommonActions.setParams({ screen }), source: home?.key });
