@@ -1,6 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
-import { DAY_MS, IMPORT_BATCH_ROWS } from '@stowgate/shared';
+import { DAY_MS, IMPORT_BATCH_ROWS, userKeys } from '@stowgate/shared';
 
 import { newDevice, signedInClient } from '../support/company';
 import { loginEvent, randomEvents, storeEvents } from '../support/events';
@@ -15,6 +16,13 @@ const press = (page, name) => page.getByRole('button', { name, exact: true }).cl
 async function choose(page, filter, choice) {
     await press(page, new RegExp(`^${filter}: `));
     await page.getByRole('dialog').getByRole('button', { name: choice }).click();
+}
+
+async function scrollTo(page, text) {
+    await expect(async () => {
+        await page.mouse.wheel(0, 3000);
+        await expect(page.getByText(text).filter({ visible: true })).toBeInViewport({ timeout: 300 });
+    }).toPass();
 }
 
 async function savedBy(page, button) {
@@ -94,10 +102,34 @@ test('a history loads more as it is scrolled', async ({ page, stack, company }) 
     await signIn(page, company.admin);
     await openTab(page, 'Login History');
     await rowsOf(page).first().hover();
-    await expect(async () => {
-        await page.mouse.wheel(0, 3000);
-        await expect(page.getByText('Person 129')).toBeInViewport({ timeout: 300 });
-    }).toPass();
+    await scrollTo(page, 'Person 129');
+});
+
+test('users beyond the first page are reached by scrolling, and by a search', async ({ page, stack, company }) => {
+    const template = await company.admin.stored();
+    const users = Array.from({ length: 310 }, (_user, n) => ({ ...template, id: randomUUID(), name: `Person ${n}` }));
+    const batch = stack.db.firestore.batch();
+    for (const user of users) batch.create(stack.db.users.doc(user.id), { ...user, ...userKeys(user) });
+    await batch.commit();
+    const signIns = users.map(({ id, name }) => loginEvent(company.id, new Date(), { userId: id, userName: name }));
+    await storeEvents(stack, signIns.slice(1));
+    await signIn(page, company.admin);
+
+    await openTab(page, 'Dashboard');
+    await press(page, 'Active users: 310');
+    await page.getByText('Person 1', { exact: true }).hover();
+    await expect(page.getByText('Person 0')).toHaveCount(0);
+    await scrollTo(page, 'Person 309');
+
+    await openTab(page, 'Users');
+    await rowsOf(page).first().hover();
+    await scrollTo(page, 'Person 309');
+
+    await openTab(page, 'Login History');
+    await press(page, 'User: All users');
+    await page.getByRole('dialog').getByRole('searchbox').fill('pers 308');
+    await page.getByRole('dialog').getByRole('button', { name: 'Person 308' }).click();
+    await expect(rowsOf(page)).toHaveText([/Person 308/]);
 });
 
 test("each of the dashboard's figures opens the rows behind it", async ({ page, stack, company }) => {
