@@ -29,7 +29,7 @@ export function fetchTree(
 ): Promise<Tally> {
     const engine = engineFor(client);
 
-    return runTreeJob(async (job) => {
+    return runTreeJob('download', async (job) => {
         const reader = createFolderReader(client, top.rootId, job.signal);
 
         async function fetchFile(file: RemoteFile, target: string, partials: string[]): Promise<void> {

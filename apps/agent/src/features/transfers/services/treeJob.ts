@@ -7,8 +7,8 @@ import { PASSING_FAULTS } from '../../../services/stayConnected';
 import { startProgress } from '../../../terminal/progress';
 import { emptyTally, type Tally } from '../domain/tally';
 
-/** Enough for the engine to keep several full batches of small files under way. */
-const FILES_AT_ONCE = 4 * MAX_BATCH_ITEMS;
+/** Enough to keep a full batch of small files at each step of a transfer. More would only hold memory. */
+const FILES_AT_ONCE = { upload: 4 * MAX_BATCH_ITEMS, download: 2 * MAX_BATCH_ITEMS };
 
 /** Every other file would meet these too. */
 const GENERAL_FAULTS: RefusalCode[] = [...PASSING_FAULTS, 'signed_out', 'locked', 'account_ended', 'device_denied'];
@@ -37,10 +37,14 @@ export interface TreeJob {
     countUnchanged(): void;
 }
 
-export async function runTreeJob(plan: (job: TreeJob) => Promise<void>, stopped?: AbortSignal): Promise<Tally> {
+export async function runTreeJob(
+    direction: keyof typeof FILES_AT_ONCE,
+    plan: (job: TreeJob) => Promise<void>,
+    stopped?: AbortSignal,
+): Promise<Tally> {
     const tally = emptyTally();
     const progress = startProgress();
-    const inTurn = pLimit(FILES_AT_ONCE);
+    const inTurn = pLimit(FILES_AT_ONCE[direction]);
     const folderByFolder = pLimit(1);
     const underWay = new Set<Promise<unknown>>();
 
