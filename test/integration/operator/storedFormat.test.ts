@@ -13,7 +13,7 @@ import { expectUsageExact } from '../../support/usage';
 import { namesIn, rowsOf } from '../files/steps';
 
 // A fixture is what customers have stored. If this fails, mend the code or add a migration, and leave the fixture.
-describe.each(['format-1'])('what was stored as %s', (name) => {
+describe.each(['format-1', 'format-2'])('what was stored as %s', (name) => {
     let stack;
     let facts;
     let ann;
