@@ -54,16 +54,23 @@ async function send(name: CallName, { idToken }: Caller, input: object) {
     return { outcome: code ?? (status === 200 ? 'answered' : status), reply: JSON.stringify([result, refusal]) };
 }
 
-/** Every write of the Admin SDK, in a transaction or alone, goes through a WriteBatch. */
+/** Every write of the Admin SDK, in a transaction or alone, goes through a WriteBatch. A failed one writes nothing. */
 async function watchingWrites<Result>(work: () => Promise<Result>) {
     const spies = (['create', 'set', 'update', 'delete'] as const).map((write) =>
         vi.spyOn(WriteBatch.prototype, write),
     );
+    const commit = vi.spyOn(WriteBatch.prototype, 'commit');
     try {
         const result = await work();
-        return { result, written: spies.flatMap((spy) => spy.mock.calls.map(([ref]) => ref.path)) };
+        const failed = commit.mock.contexts.filter(
+            (_batch, nth) => commit.mock.settledResults[nth].type === 'rejected',
+        );
+        const writes = spies.flatMap(({ mock }) =>
+            mock.calls.filter((_call, nth) => !failed.includes(mock.contexts[nth])),
+        );
+        return { result, written: writes.map(([ref]) => ref.path) };
     } finally {
-        for (const spy of spies) spy.mockRestore();
+        for (const spy of [...spies, commit]) spy.mockRestore();
     }
 }
 

@@ -97,7 +97,7 @@ test('every admin action logs who, what, to whom, from where, before and after, 
             ...was('Device mode', 'Open', 'Approval required'),
         ],
     ] as const;
-    const readOnly = ['previewNetworkPolicy', 'ownAddress'];
+    const readOnly = ['previewNetworkPolicy', 'ownAddress', 'countUsers', 'countGroupMembers', 'searchUsers'];
     expect(new Set([...steps.map(([name]) => name), ...readOnly])).toEqual(new Set(Object.keys(adminCalls)));
 
     const sender = { idToken: await company.admin.idToken(), from: '198.51.100.4' };

@@ -25,7 +25,7 @@ export const chunkHeadSchema = z.object({ uploadId: idSchema, index: z.int().non
 export type ChunkHead = z.output<typeof chunkHeadSchema>;
 
 /** The only chunk of a blob gets a receipt, to be shown to `completeUpload`. */
-export const storedChunkSchema = z.object({ receipt: idSchema.optional() });
+export const storedChunkSchema = z.object({ receipt: z.string().optional() });
 export type StoredChunk = z.output<typeof storedChunkSchema>;
 
 const storedDigestSchema = chunkHeadSchema.pick({ index: true, digest: true });

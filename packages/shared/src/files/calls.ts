@@ -48,7 +48,7 @@ export const fileCalls = {
     ),
     completeUpload: defineCall(
         'member',
-        batchOf(z.object({ uploadId: idSchema, checksum: digestSchema, receipt: idSchema.optional() })),
+        batchOf(z.object({ uploadId: idSchema, checksum: digestSchema, receipt: z.string().optional() })),
         resultsOf(uploadedSchema),
     ),
     cancelUpload: defineCall('member', batchOf(z.object({ uploadId: idSchema })), z.void()),
