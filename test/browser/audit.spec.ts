@@ -127,7 +127,12 @@ test('users beyond the first page are reached by scrolling, and by a search', as
 
     await openTab(page, 'Login History');
     await press(page, 'User: All users');
-    await page.getByRole('dialog').getByRole('searchbox').fill('pers 308');
+    const search = page.getByRole('dialog').getByRole('searchbox');
+    await search.fill('pers 307');
+    await expect(page.getByRole('dialog').getByRole('button', { name: 'Person 307' })).toBeVisible();
+    await search.clear();
+    await expect(search).toBeFocused();
+    await search.fill('pers 308');
     await page.getByRole('dialog').getByRole('button', { name: 'Person 308' }).click();
     await expect(rowsOf(page)).toHaveText([/Person 308/]);
 });

@@ -58,7 +58,11 @@ test('awkward names are listed unchanged, a clash asks, and an earlier version c
     const earlier = await downloadFrom(page, () => button(page, 'Download version 1').click());
     expect(earlier.content.toString()).toBe('first');
     await button(page, 'Restore version 1').click();
+    const phone = page.viewportSize();
+    await page.setViewportSize(DESKTOP);
+    await expect(page.getByText('Stowgate', { exact: true })).toBeVisible();
     await pressInDialog(page, 'Restore');
+    await page.setViewportSize(phone);
     await expect(button(page, 'Download version 2')).toBeVisible();
     const current = await downloadFrom(page, () => button(page, 'Download').click());
     expect(current.content.toString()).toBe('first');

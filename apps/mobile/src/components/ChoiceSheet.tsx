@@ -45,7 +45,7 @@ export function ChoiceSheet<Value>({
 
     return (
         <Sheet title={label} onClose={onClose}>
-            {(choices.length >= SEARCH_FROM_CHOICES || search !== '') && (
+            {(finder || choices.length >= SEARCH_FROM_CHOICES) && (
                 <SearchField label="Search" value={search} onChange={type} />
             )}
             {matches.slice(0, MAX_SHOWN_CHOICES).map((choice, index) => (

@@ -20,6 +20,7 @@ export function Breadcrumbs({ crumbs }: { crumbs: Crumb[] }): ReactElement {
             <ScrollView
                 ref={scroller}
                 horizontal
+                scrollsToTop={false}
                 showsHorizontalScrollIndicator={false}
                 onContentSizeChange={showEnd}
                 onLayout={showEnd}

@@ -34,7 +34,12 @@ export function DestinationPicker({ purpose, entries, onChoose, onClose }: Desti
     const title = `${VERBS[purpose]} ${describeEntries(entries)}`;
     return (
         <Overlay label={title} position={useIsWide() ? 'center' : 'flex-end'} onClose={onClose}>
-            <ScrollView bounces={false} style={styles.picker} contentContainerStyle={styles.content}>
+            <ScrollView
+                bounces={false}
+                keyboardShouldPersistTaps="handled"
+                style={styles.picker}
+                contentContainerStyle={styles.content}
+            >
                 <Words role="heading" size="heading" numberOfLines={2}>
                     {title}
                 </Words>

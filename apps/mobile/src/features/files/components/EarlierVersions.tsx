@@ -1,6 +1,6 @@
 import { versionsQuery } from '@stowgate/client';
 import { allows, formatDateTime, formatSize, type FileVersion, type Right, type StoredFile } from '@stowgate/shared';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { useLiveQuery } from '../../../app/state/liveData';
 import { useClient, useOnline } from '../../../app/state/services';
@@ -14,19 +14,17 @@ import { useTransfers } from '../../transfers/state/transfers';
 
 const numberOf = ({ revision }: FileVersion): number => revision + 1;
 
-export function EarlierVersions({ file, right }: { file: StoredFile; right: Right }): ReactElement | null {
-    const client = useClient();
+interface EarlierVersionsProps {
+    file: StoredFile;
+    right: Right;
+    onRestore: (version: FileVersion) => void;
+}
+
+export function EarlierVersions({ file, right, onRestore }: EarlierVersionsProps): ReactElement | null {
     const online = useOnline();
-    const toasts = useToasts();
     const transfers = useTransfers();
     const { rows, error, retry } = useLiveQuery(versionsQuery(file));
-    const [restoring, setRestoring] = useState<FileVersion | null>(null);
     if (rows?.length === 0) return null;
-
-    async function restore(version: FileVersion): Promise<void> {
-        await client.call('restoreVersion', { fileId: file.id, versionId: version.id });
-        toasts.success(`Version ${numberOf(version)} restored`);
-    }
 
     function buttonsFor(version: FileVersion): ReactElement {
         const { id: versionId, sizeBytes } = version;
@@ -44,7 +42,7 @@ export function EarlierVersions({ file, right }: { file: StoredFile; right: Righ
                         label={`Restore version ${numberOf(version)}`}
                         icon="restore"
                         disabled={!online}
-                        onPress={() => setRestoring(version)}
+                        onPress={() => onRestore(version)}
                     />
                 )}
             </>
@@ -62,17 +60,34 @@ export function EarlierVersions({ file, right }: { file: StoredFile; right: Righ
                     actions={buttonsFor(version)}
                 />
             ))}
-            {restoring && (
-                <ConfirmDialog
-                    icon="restore"
-                    title={`Restore version ${numberOf(restoring)}?`}
-                    subject={file.name}
-                    consequence="The present content stays as an earlier version."
-                    confirmLabel="Restore"
-                    onConfirm={() => restore(restoring)}
-                    onClose={() => setRestoring(null)}
-                />
-            )}
         </Section>
+    );
+}
+
+interface RestoreVersionDialogProps {
+    file: StoredFile;
+    version: FileVersion;
+    onClose: () => void;
+}
+
+export function RestoreVersionDialog({ file, version, onClose }: RestoreVersionDialogProps): ReactElement {
+    const client = useClient();
+    const toasts = useToasts();
+
+    async function restore(): Promise<void> {
+        await client.call('restoreVersion', { fileId: file.id, versionId: version.id });
+        toasts.success(`Version ${numberOf(version)} restored`);
+    }
+
+    return (
+        <ConfirmDialog
+            icon="restore"
+            title={`Restore version ${numberOf(version)}?`}
+            subject={file.name}
+            consequence="The present content stays as an earlier version."
+            confirmLabel="Restore"
+            onConfirm={restore}
+            onClose={onClose}
+        />
     );
 }

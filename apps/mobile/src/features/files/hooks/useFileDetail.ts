@@ -1,4 +1,4 @@
-import type { Refusal, StoredFile } from '@stowgate/shared';
+import type { FileVersion, Refusal, StoredFile } from '@stowgate/shared';
 import { useState } from 'react';
 
 import { useAppNavigation, useParams } from '../../../app/navigation/hooks';
@@ -25,6 +25,9 @@ interface FileDetail {
     otherActions: EntryAction[];
     isMenuShown: boolean;
     showMenu: (shown: boolean) => void;
+    /** The version whose restoring waits to be confirmed. */
+    restoring: FileVersion | null;
+    setRestoring: (version: FileVersion | null) => void;
 }
 
 export function useFileDetail(): FileDetail {
@@ -37,6 +40,7 @@ export function useFileDetail(): FileDetail {
     useTabOfRoot(root?.id);
     const actions = useEntryActions((done) => done === 'delete' && navigation.isFocused() && navigation.goBack());
     const [isMenuShown, showMenu] = useState(false);
+    const [restoring, setRestoring] = useState<FileVersion | null>(null);
 
     function ownLoss(): Loss | null {
         if (file?.deletedAt) return 'deleted';
@@ -56,5 +60,7 @@ export function useFileDetail(): FileDetail {
         otherActions: offered.filter(({ id }) => !MAIN_ACTIONS.includes(id)),
         isMenuShown,
         showMenu,
+        restoring,
+        setRestoring,
     };
 }

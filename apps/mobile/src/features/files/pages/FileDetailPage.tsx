@@ -9,7 +9,7 @@ import { Page } from '../../../components/Page';
 import { Row } from '../../../components/Row';
 import { Section } from '../../../components/Section';
 import { Menu } from '../../../components/Sheet';
-import { EarlierVersions } from '../components/EarlierVersions';
+import { EarlierVersions, RestoreVersionDialog } from '../components/EarlierVersions';
 import { EntryDialogs } from '../components/EntryDialogs';
 import { LastDownload } from '../components/LastDownload';
 import { Lost } from '../components/Lost';
@@ -20,7 +20,7 @@ const FRAME = { icon: 'file-outline', overline: 'File Detail', layout: 'list' } 
 
 export function FileDetailPage(): ReactElement {
     const detail = useFileDetail();
-    const { found, loss, mainActions, otherActions, showMenu } = detail;
+    const { found, loss, mainActions, otherActions, showMenu, restoring, setRestoring } = detail;
 
     if (!found) {
         return (
@@ -59,11 +59,12 @@ export function FileDetailPage(): ReactElement {
                         }}
                     />
                 </Section>
-                {file.revision > 0 && <EarlierVersions file={file} right={root.right} />}
+                {file.revision > 0 && <EarlierVersions file={file} right={root.right} onRestore={setRestoring} />}
             </PreviewLayout>
             {hasMenu && detail.isMenuShown && (
                 <Menu title={file.name} items={otherActions} onClose={() => showMenu(false)} />
             )}
+            {restoring && <RestoreVersionDialog file={file} version={restoring} onClose={() => setRestoring(null)} />}
             <EntryDialogs actions={detail.actions} />
         </Page>
     );
