@@ -183,7 +183,7 @@ test('on a desktop an admin finds one of 500 users, edits and removes things, an
         await company.addSharedFolder('Shifts', [[groupId, 'view']], folderId);
         await expect(field(page, 'Name')).toHaveValue('Shifts');
         await button(page, 'Save').click();
-        await expect(entry(page, 'Shifts').getByText('1 group', { exact: true })).toBeVisible();
+        await expect(page.getByRole('row', { name: 'Shifts' }).getByText('1 group', { exact: true })).toBeVisible();
     });
 
     await test.step('a removal says what it affects', async () => {

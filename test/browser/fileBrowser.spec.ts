@@ -181,12 +181,23 @@ test('a dropped folder arrives whole, and its table is paged, sorted and selecte
 
     await button(page, 'Sort by size').click();
     await expect.poll(firstNames).toEqual(['Empty', 'photo 120.txt', 'photo 119.txt']);
+    await test.step('a screen reader gets a table, with its order and the place of each row', async () => {
+        const table = page.getByRole('table');
+        const row = table.getByRole('row').filter({ hasText: 'photo 120.txt' });
+        await expect(table.getByRole('columnheader')).toContainText(['', 'Name', 'Size', 'Modified', 'Uploader', '']);
+        await expect(table.getByRole('columnheader', { name: 'Size' })).toHaveAttribute('aria-sort', 'descending');
+        await expect(row.getByRole('cell')).toContainText(['', 'photo 120.txt', '120 B', '', 'Ann', '']);
+        await expect(row).toHaveAttribute('aria-rowindex', '3');
+        await expect(entry(row, 'photo 120.txt')).toHaveAccessibleName(/^photo 120\.txt 120 B .+ Ann$/);
+        await checkScreen(page, 'file-table');
+    });
     await page.mouse.move(800, 600);
     await expect(async () => {
         await page.mouse.wheel(0, 3000);
         await expect(entry(page, 'photo 1.txt')).toBeInViewport({ timeout: 200 });
     }).toPass({ intervals: [0] });
-    await openEntry(page, 'photo 1.txt');
+    await page.getByRole('cell', { name: '1 B', exact: true }).click();
+    await expect(page.getByRole('heading', { name: 'photo 1.txt' })).toBeVisible();
     await button(page, 'Back').click();
     await expect(entry(page, 'photo 1.txt')).toBeInViewport();
 });

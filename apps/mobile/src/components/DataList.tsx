@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type Role } from 'react-native';
 
 import { FLOATING_CLEARANCE_PT, space } from '../styles/tokens';
 import { Awaiting } from './EmptyState';
@@ -16,7 +16,8 @@ export interface RowSource<Item> {
 
 export interface DataListProps<Item> {
     source: RowSource<Item>;
-    renderRow: (item: Item) => ReactElement;
+    renderRow: (item: Item, index: number) => ReactElement;
+    role?: Role;
     empty?: ReactElement;
     /** Scrolls away with the rows. */
     header?: ReactElement;
@@ -24,16 +25,17 @@ export interface DataListProps<Item> {
 
 /** A long list with its loading, failed and empty states. It fills a `Page` whose layout is `list`. */
 export function DataList<Item extends { id: string }>(props: DataListProps<Item>): ReactElement {
-    const { source, renderRow, empty, header } = props;
+    const { source, renderRow, role, empty, header } = props;
     return (
         <ScrollRoom>
             <View style={styles.frame}>
                 <FlashList
                     // So that the keyboard can scroll a list whose rows are not pressable.
                     tabIndex={0}
+                    role={role}
                     data={source.rows ?? []}
                     keyExtractor={(item) => item.id}
-                    renderItem={({ item }) => renderRow(item)}
+                    renderItem={({ item, index }) => renderRow(item, index)}
                     CellRendererComponent={ListCell}
                     ListHeaderComponent={header}
                     ListHeaderComponentStyle={styles.header}

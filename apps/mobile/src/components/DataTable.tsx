@@ -1,103 +1,74 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radius, space } from '../styles/tokens';
+import { TOUCH_TARGET_PT } from '../styles/tokens';
 import { useIsWide } from '../styles/useIsWide';
 import { DataList, type DataListProps } from './DataList';
 import { ListRow, type ListRowProps } from './ListRow';
-import { Tappable } from './Tappable';
-import { Words } from './Words';
+import { TableHead } from './TableHead';
+import type { Column, RowSelection } from './tableLayout';
+import { TableRow } from './TableRow';
 
 /** In a narrower window the side bar leaves six columns too little room for their times and pills. */
 const TABLE_FROM_PT = 1200;
+const UNKNOWN_ROW_COUNT = -1;
 
-export interface Column<Item> {
-    title: string;
-    /** Its share of the width. */
-    flex: number;
-    /** Text, or something that is not pressable, such as a pill. */
-    cell: (item: Item) => ReactNode;
-}
-
-export interface DataTableProps<Item> extends Omit<DataListProps<Item>, 'renderRow' | 'header'> {
+export interface DataTableProps<Item> extends Pick<DataListProps<Item>, 'source' | 'empty'> {
     columns: Column<Item>[];
     /** The same item as a row, for phones. */
     row: (item: Item) => Omit<ListRowProps, 'onPress' | 'actions'>;
+    fromPt?: number;
+    selection?: RowSelection<Item>;
     onOpen?: (item: Item) => void;
+    canOpen?: (item: Item) => boolean;
     actions?: (item: Item) => ReactNode;
+    /** Give it where they are more than one icon button. */
+    actionsPt?: number;
 }
 
 /** A table on a wide screen, and rows on a phone. */
 export function DataTable<Item extends { id: string }>(props: DataTableProps<Item>): ReactElement {
-    const { columns, row, onOpen, actions, ...list } = props;
-    const isWide = useIsWide(TABLE_FROM_PT);
+    const { source, empty, columns, row, selection, onOpen, canOpen = () => true, actions } = props;
+    const isWide = useIsWide(props.fromPt ?? TABLE_FROM_PT);
+    const rowCount = source.rows?.length ?? 0;
+    const isTable = isWide && rowCount > 0;
+    const actionsWidth = actions && (props.actionsPt ?? TOUCH_TARGET_PT);
+    const opener = (item: Item): (() => void) | undefined => (onOpen && canOpen(item) ? () => onOpen(item) : undefined);
+    // In a new order the list starts again from its top.
+    const arrangement = [isWide, ...columns.map(({ sort }) => sort?.direction)].join();
 
     function phoneRow(item: Item): ReactElement {
-        return <ListRow {...row(item)} onPress={onOpen && (() => onOpen(item))} actions={actions?.(item)} />;
+        const toggle = selection && (() => selection.toggle(item));
+        if (selection?.active) return <ListRow {...row(item)} checked={selection.has(item)} onPress={toggle} />;
+        return <ListRow {...row(item)} actions={actions?.(item)} onPress={opener(item)} onLongPress={toggle} />;
     }
 
-    function tableRow(item: Item): ReactElement {
-        const cells = columns.map(({ title, flex, cell }) => <Cell key={title} flex={flex} content={cell(item)} />);
-        return (
-            <View testID="stowgate.table.row" style={styles.row}>
-                {onOpen ? (
-                    <Tappable onPress={() => onOpen(item)} style={styles.cells}>
-                        {cells}
-                    </Tappable>
-                ) : (
-                    <View style={styles.cells}>{cells}</View>
-                )}
-                {actions && <View style={styles.actions}>{actions(item)}</View>}
-            </View>
-        );
+    function tableRow(item: Item, index: number): ReactElement {
+        const checkbox = selection && {
+            label: `Select ${row(item).title}`,
+            checked: selection.has(item),
+            onToggle: () => selection.toggle(item),
+        };
+        const layout = { item, index, columns, checkbox, actionsWidth };
+        return <TableRow {...layout} actions={actions?.(item)} onPress={opener(item)} />;
     }
 
+    // Only the rows in view are drawn, so a screen reader cannot count them for itself.
+    const asTable = { role: 'table', 'aria-rowcount': source.loadMore ? UNKNOWN_ROW_COUNT : rowCount + 1 } as const;
     return (
-        <View style={styles.table}>
-            {isWide && (
-                <View style={styles.head}>
-                    <View style={[styles.cells, styles.headCells]}>
-                        {columns.map(({ title, flex }) => (
-                            <Words key={title} size="overline" color="secondary" numberOfLines={1} style={{ flex }}>
-                                {title}
-                            </Words>
-                        ))}
-                    </View>
-                    {actions && <View style={styles.actions} />}
-                </View>
-            )}
-            <DataList key={String(isWide)} {...list} renderRow={isWide ? tableRow : phoneRow} />
-        </View>
-    );
-}
-
-function Cell({ flex, content }: { flex: number; content: ReactNode }): ReactElement {
-    return (
-        <View style={[styles.cell, { flex }]}>
-            {typeof content === 'string' ? (
-                <Words size="label" numberOfLines={2}>
-                    {content}
-                </Words>
-            ) : (
-                content
-            )}
+        <View {...(isTable && asTable)} style={styles.table}>
+            {isTable && <TableHead columns={columns} selection={selection} actionsWidth={actionsWidth} />}
+            <DataList
+                key={arrangement}
+                role={isTable ? 'rowgroup' : undefined}
+                source={source}
+                empty={empty}
+                renderRow={isWide ? tableRow : phoneRow}
+            />
         </View>
     );
 }
 
 const styles = StyleSheet.create({
     table: { flexGrow: 1 },
-    head: { flexDirection: 'row', borderRadius: radius.sm, backgroundColor: colors.card },
-    headCells: { minHeight: 40 },
-    row: { flexDirection: 'row', marginHorizontal: space.sm, borderBottomWidth: 1, borderColor: colors.border },
-    cells: {
-        flex: 1,
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: space.md,
-        minHeight: 52,
-        paddingHorizontal: space.md,
-    },
-    cell: { minWidth: 0, flexDirection: 'row', alignItems: 'center', gap: space.xs },
-    actions: { width: 112, alignItems: 'flex-end', justifyContent: 'center' },
 });

@@ -17,10 +17,11 @@ export function Tappable({ style, role = 'button', onPress, ...props }: Tappable
             {...keyboardProps(role, props, onPress)}
             role={role}
             onPress={() => onPress?.()}
-            onHoverIn={() => setHovered(true)}
-            onHoverOut={() => setHovered(false)}
+            // `onHoverIn` would end over a button inside this one, and a table's row has several.
+            onPointerEnter={() => setHovered(true)}
+            onPointerLeave={() => setHovered(false)}
             style={({ pressed }) => [
-                hovered && styles.hovered,
+                hovered && !props.disabled && styles.hovered,
                 style,
                 pressed && styles.pressed,
                 props.disabled && styles.disabled,

@@ -8,8 +8,8 @@ import {
 } from '@stowgate/shared';
 import { useState, type ReactElement } from 'react';
 
-import type { Column } from '../../../components/DataTable';
 import type { IconName } from '../../../components/Icon';
+import type { Column } from '../../../components/tableLayout';
 import { HistoryPage } from '../components/HistoryPage';
 import { LabelFilter } from '../components/LabelFilter';
 import { RecordSheet } from '../components/RecordSheet';

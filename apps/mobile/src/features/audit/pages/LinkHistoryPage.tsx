@@ -2,7 +2,7 @@ import { formatDateTime, formatSize, isRevocable, type ShareLink } from '@stowga
 import { useState, type ReactElement } from 'react';
 
 import { useAppNavigation } from '../../../app/navigation/hooks';
-import type { Column } from '../../../components/DataTable';
+import type { Column } from '../../../components/tableLayout';
 import { LinkStatePill } from '../../links/components/LinkStatePill';
 import { RevokeButton } from '../../links/components/RevokeButton';
 import { RevokeLinkDialog } from '../../links/components/RevokeLinkDialog';
@@ -33,6 +33,7 @@ export function LinkHistoryPage(): ReactElement {
             icon="link-variant"
             columns={COLUMNS}
             onOpen={({ id }) => navigation.navigate('LinkDetail', { linkId: id })}
+            actionsPt={112}
             actions={(link) =>
                 isRevocable(link, now) && <RevokeButton link={link} compact onPress={() => setRevoking(link)} />
             }

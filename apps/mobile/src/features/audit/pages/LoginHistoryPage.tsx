@@ -8,9 +8,9 @@ import {
 import { useState, type ReactElement } from 'react';
 
 import { Chip } from '../../../components/Chip';
-import type { Column } from '../../../components/DataTable';
 import { LocationCredit } from '../../../components/LocationCredit';
 import { Pill } from '../../../components/Pill';
+import type { Column } from '../../../components/tableLayout';
 import { HistoryPage } from '../components/HistoryPage';
 import { LabelFilter } from '../components/LabelFilter';
 import { RecordSheet } from '../components/RecordSheet';

@@ -8,9 +8,9 @@ import {
 } from '@stowgate/shared';
 import { useState, type ReactElement } from 'react';
 
-import type { Column } from '../../../components/DataTable';
 import { fileKind } from '../../../components/fileKind';
 import { Pill } from '../../../components/Pill';
+import type { Column } from '../../../components/tableLayout';
 import { HistoryPage } from '../components/HistoryPage';
 import { LabelFilter } from '../components/LabelFilter';
 import { RecordSheet } from '../components/RecordSheet';

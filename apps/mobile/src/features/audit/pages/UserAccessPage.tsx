@@ -3,11 +3,12 @@ import type { ReactElement } from 'react';
 
 import { useAppNavigation, useParams } from '../../../app/navigation/hooks';
 import { useNow } from '../../../app/state/useNow';
-import { DataTable, type Column } from '../../../components/DataTable';
+import { DataTable } from '../../../components/DataTable';
 import { EmptyState } from '../../../components/EmptyState';
 import { Notice } from '../../../components/Notice';
 import { Page } from '../../../components/Page';
 import { Pill } from '../../../components/Pill';
+import type { Column } from '../../../components/tableLayout';
 import type { Reach } from '../domain/reach';
 import { useFoldersReachedBy } from '../hooks/useReach';
 

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { DataTable, type Column } from '../../../components/DataTable';
+import { DataTable } from '../../../components/DataTable';
 import { EmptyState } from '../../../components/EmptyState';
 import { HeaderButton } from '../../../components/HeaderButton';
 import { Page } from '../../../components/Page';
 import { Pill } from '../../../components/Pill';
+import type { Column } from '../../../components/tableLayout';
 import { ConsoleButton } from '../components/ConsoleButton';
 import { permissionsOf } from '../domain/userWording';
 import { useGroupsPage, type GroupRow } from '../hooks/useGroupsPage';

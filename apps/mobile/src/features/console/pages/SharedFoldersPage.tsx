@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { DataTable, type Column } from '../../../components/DataTable';
+import { DataTable } from '../../../components/DataTable';
 import { EmptyState } from '../../../components/EmptyState';
 import { HeaderButton } from '../../../components/HeaderButton';
 import type { ListRowProps } from '../../../components/ListRow';
 import { Page } from '../../../components/Page';
+import type { Column } from '../../../components/tableLayout';
 import { ConsoleButton } from '../components/ConsoleButton';
 import { useSharedFoldersPage, type SharedFolderRow } from '../hooks/useSharedFoldersPage';
 

@@ -1,7 +1,7 @@
 import { ROLE_LABELS } from '@stowgate/shared';
 import type { ReactElement } from 'react';
 
-import { DataTable, type Column } from '../../../components/DataTable';
+import { DataTable } from '../../../components/DataTable';
 import { EmptyState } from '../../../components/EmptyState';
 import { HeaderButton } from '../../../components/HeaderButton';
 import type { ListRowProps } from '../../../components/ListRow';
@@ -10,6 +10,7 @@ import { Pill } from '../../../components/Pill';
 import { Row } from '../../../components/Row';
 import { SearchField } from '../../../components/SearchField';
 import { Select } from '../../../components/Select';
+import type { Column } from '../../../components/tableLayout';
 import { ROLE_TILES, spaceOf } from '../domain/userWording';
 import { useUsersPage, type UserRow } from '../hooks/useUsersPage';
 

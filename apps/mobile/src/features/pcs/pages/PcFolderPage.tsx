@@ -2,30 +2,21 @@ import { countOf } from '@stowgate/shared';
 import type { ReactElement } from 'react';
 
 import { Button, IconButton } from '../../../components/Button';
-import { DataList } from '../../../components/DataList';
 import { EmptyState } from '../../../components/EmptyState';
 import { Notice } from '../../../components/Notice';
 import { Page } from '../../../components/Page';
 import { SearchField } from '../../../components/SearchField';
 import { Breadcrumbs } from '../../files/components/Breadcrumbs';
-import { EntryColumns } from '../../files/components/EntryColumns';
-import { EntryRow } from '../../files/components/EntryRow';
+import { EntryTable, type EntryFacts } from '../../files/components/EntryTable';
 import { usePcFolderPage } from '../hooks/usePcFolderPage';
 import type { PcEntryRow } from '../hooks/usePcListing';
 
 export function PcFolderPage(): ReactElement {
     const { title, crumbs, listing, filter, open, download } = usePcFolderPage();
 
-    function renderRow(entry: PcEntryRow): ReactElement {
-        const row = { name: entry.name, modifiedAt: new Date(entry.modifiedMs) };
-        if (entry.kind !== 'file') {
-            const icon = entry.kind === 'drive' ? 'harddisk' : undefined;
-            return <EntryRow {...row} isFolder icon={icon} onPress={() => open(entry)} />;
-        }
-        const action = (
-            <IconButton label={`Download ${entry.name}`} icon="tray-arrow-down" onPress={() => download(entry)} />
-        );
-        return <EntryRow {...row} isFolder={false} sizeBytes={entry.sizeBytes} actions={action} />;
+    function downloadButton(entry: PcEntryRow): ReactElement | null {
+        if (isFolder(entry)) return null;
+        return <IconButton label={`Download ${entry.name}`} icon="tray-arrow-down" onPress={() => download(entry)} />;
     }
 
     return (
@@ -47,10 +38,12 @@ export function PcFolderPage(): ReactElement {
                     <Button label="Retry" kind="quiet" compact onPress={listing.retryPage} />
                 </Notice>
             )}
-            <EntryColumns />
-            <DataList
+            <EntryTable
                 source={listing}
-                renderRow={renderRow}
+                factsOf={factsOf}
+                onOpen={open}
+                canOpen={isFolder}
+                actions={downloadButton}
                 empty={
                     <EmptyState
                         icon="folder-open-outline"
@@ -60,4 +53,13 @@ export function PcFolderPage(): ReactElement {
             />
         </Page>
     );
+}
+
+function isFolder({ kind }: PcEntryRow): boolean {
+    return kind !== 'file';
+}
+
+function factsOf(entry: PcEntryRow): EntryFacts {
+    const icon = entry.kind === 'drive' ? 'harddisk' : undefined;
+    return { ...entry, icon, isFolder: isFolder(entry), modifiedAt: new Date(entry.modifiedMs) };
 }

@@ -1,16 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon } from '../../../components/Icon';
-import { Tappable } from '../../../components/Tappable';
-import { colors, radius, TOUCH_TARGET_PT } from '../../../styles/tokens';
+import { Icon } from './Icon';
+import { Tappable } from './Tappable';
+import { colors, radius, TOUCH_TARGET_PT } from '../styles/tokens';
 
 export interface CheckboxProps {
+    label: string;
     checked: boolean;
     onToggle: () => void;
 }
 
-export function Checkbox({ label, checked, onToggle }: CheckboxProps & { label: string }): ReactElement {
+export function Checkbox({ label, checked, onToggle }: CheckboxProps): ReactElement {
     return (
         <Tappable role="checkbox" aria-label={label} aria-checked={checked} onPress={onToggle} style={styles.box}>
             <Icon
