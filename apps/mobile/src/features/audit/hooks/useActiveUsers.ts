@@ -11,7 +11,7 @@ const SCREENFUL_ROWS = 25;
 export function useActiveUsers(userIds: string[] | undefined): PagedRows<User> {
     const areMany = userIds !== undefined && userIds.length > MAX_READ_AT_ONCE;
     const few = useUsersAmong(`active/${userIds?.length}`, 'id', areMany ? undefined : userIds);
-    const { rows: listed, loadMore, ...everyone } = useUserList();
+    const { rows: listed, loadMore, ...everyone } = useUserList('', areMany ? {} : null);
     const rows = useMemo(() => {
         const active = new Set(userIds);
         return (areMany ? listed : few.rows)?.filter(({ id }) => active.has(id)) ?? null;

@@ -54,15 +54,19 @@ export function useUser(userId: string): LiveDocument<User> {
     return itemOf(listed.rows?.some(({ id }) => id === userId) ? listed : own, userId);
 }
 
-/** The company's users by name, a page at a time, or those that the server finds. Offline it searches what is cached. */
-export function useUserList(typed = '', filter: UserFilter = {}): UserList {
+/**
+ * The company's users by name, a page at a time, or those that the server finds. Offline it searches what is cached.
+ * Pass a null filter while none are wanted.
+ */
+export function useUserList(typed = '', filter: UserFilter | null = {}): UserList {
     const online = useOnline();
     const [query] = useDebounce(typed.trim(), TYPING_PAUSE_MS);
-    const isFiltered = Object.values(filter).some((value) => value !== undefined);
-    const everyone = useAnswerOnReturn('countUsers', {});
+    const isFiltered = Object.values(filter ?? {}).some((value) => value !== undefined);
+    const everyone = useAnswerOnReturn('countUsers', filter && {});
     const filtered = useAnswerOnReturn('countUsers', isFiltered ? filter : null);
     const total = everyone.answer?.count;
-    const listed = usePagedQuery(usersByName(useAccount().company.id, filter));
+    const companyId = useAccount().company.id;
+    const listed = usePagedQuery(filter && usersByName(companyId, filter));
     // Once everyone has been counted, everyone has the keys that list and find them.
     const search = useAnswerOnReturn('searchUsers', query && everyone.answer ? { ...filter, query } : null);
     const found = useUsersAmong(JSON.stringify([filter, query]), 'id', search.answer?.userIds);
