@@ -190,6 +190,14 @@ describe('sending chunks', () => {
         expect(await recordOf(uploadId)).toMatchObject({ state: 'whole', checksum });
     });
 
+    test.each([100, CHUNK_BYTES])('the engine completes a file of %i bytes by its receipt', async (sizeBytes) => {
+        stack.store.faultFor = (operation) => (operation === 'get' ? 'unreachable' : undefined);
+        const bytes = randomBytes(sizeBytes);
+        const { fileId } = await upload(ann, ann.myBoxId, 'One chunk', bytes);
+        stack.mend();
+        expect((await download(ann, fileId)).equals(bytes)).toBe(true);
+    });
+
     test('a finished blob never changes, even if a late chunk races with its completion', async () => {
         const bytes = randomBytes(100);
         const uploadId = await reserve(ann, 100);

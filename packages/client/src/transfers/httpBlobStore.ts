@@ -41,7 +41,7 @@ export type OutgoingChunk = ParcelPart<ChunkHead>;
  */
 export interface HttpBlobStore extends BlobStore {
     storedDigests(uploadId: string, signal?: AbortSignal): Promise<StoredDigests>;
-    send(chunk: OutgoingChunk, signal?: AbortSignal): Promise<void>;
+    send(chunk: OutgoingChunk, signal?: AbortSignal): Promise<StoredChunk>;
     sendMany(chunks: OutgoingChunk[], signal?: AbortSignal): Promise<(StoredChunk | RefusedItem)[]>;
     /** With the digest that the server states, for the caller to check. */
     receive(wanted: WantedRange, signal?: AbortSignal, onReceived?: (bytes: number) => void): Promise<Chunk>;
@@ -90,13 +90,14 @@ export function createHttpBlobStore(client: CallClient, platform: TransferPlatfo
             return requests.forResult({ method: 'GET', path: BLOB_PATHS.upload, headers, signal }, storedDigestsSchema);
         },
 
-        async send({ head, bytes }, signal) {
+        send({ head, bytes }, signal) {
             const headers = {
                 [BLOB_HEADERS.uploadId]: head.uploadId,
                 [BLOB_HEADERS.index]: `${head.index}`,
                 [BLOB_HEADERS.digest]: head.digest,
             };
-            await requests.forResult({ method: 'PUT', path: BLOB_PATHS.chunk, headers, bytes, signal }, nothing);
+            const request = { method: 'PUT', path: BLOB_PATHS.chunk, headers, bytes, signal } as const;
+            return requests.forResult(request, storedChunkSchema);
         },
 
         async sendMany(chunks, signal) {

@@ -69,6 +69,7 @@ export function createSender(line: Line): Sender {
         const stored = isResumed ? await line.retry(() => store.storedDigests(uploadId, run.signal), run.signal) : null;
         const digests: string[] = [];
         let bytesDone = 0;
+        let lastAnswer: StoredChunk = {};
 
         function count(index: number, digest: string): void {
             digests[index] = digest;
@@ -81,12 +82,12 @@ export function createSender(line: Line): Sender {
             const storedDigest = digests[index];
             if (storedDigest) return content.confirmStored(index, storedDigest);
             const chunk = await outgoing(sending, index, signal);
-            await line.retry(() => line.inFlight(() => store.send(chunk, signal), signal), signal);
+            lastAnswer = await line.retry(() => line.inFlight(() => store.send(chunk, signal), signal), signal);
             line.platform.buffers?.giveBack(chunk.bytes);
             count(index, chunk.head.digest);
             run.report(bytesDone, sizeBytes);
         });
-        return { digests };
+        return { ...lastAnswer, digests };
     }
 
     return async (sending, run) => {
