@@ -16,7 +16,7 @@ export async function listUploads(
     const blobs = found.docs.slice(0, MAX_BATCH_ITEMS).map((blob) => blob.data());
     const deviceIds = new Set(blobs.flatMap(({ upload }) => upload?.deviceId ?? []));
     const devices = await readAll(
-        db.firestore,
+        db,
         [...deviceIds].map((id) => db.devices.doc(id)),
     );
     const uploads = blobs.flatMap(({ id: uploadId, sizeBytes, touchedAt, upload }) => {

@@ -17,12 +17,12 @@ export function asRefusal(error: unknown): Refusal {
 /** Takes a batch's items in turn. `handle` must refuse an item before it writes anything for it. */
 export async function resultForEach<Item, Result>(
     items: Item[],
-    handle: (item: Item) => Result | Promise<Result>,
+    handle: (item: Item, position: number) => Result | Promise<Result>,
 ): Promise<{ results: (Result | RefusedItem)[] }> {
     const results: (Result | RefusedItem)[] = [];
-    for (const item of items) {
+    for (const [position, item] of items.entries()) {
         try {
-            results.push(await handle(item));
+            results.push(await handle(item, position));
         } catch (error) {
             results.push({ refusal: asRefusal(error).details });
         }

@@ -34,7 +34,7 @@ export async function createLink(
 }
 
 async function issuedBefore({ db, keys }: ServerParts, id: string): Promise<Issued | undefined> {
-    const [link, secret] = await readAll(db.firestore, [db.shareLinks.doc(id), db.linkSecrets.doc(id)]);
+    const [link, secret] = await readAll(db, [db.shareLinks.doc(id), db.linkSecrets.doc(id)]);
     return link && secret && { link, token: keys.open(secret.token, `linkSecrets/${id}`).toString() };
 }
 

@@ -15,6 +15,6 @@ export async function refreshLinks(
 ): Promise<void> {
     const { db } = parts;
     const refs = linkIds.map((id) => db.shareLinks.doc(id));
-    const links = (await readAll(db.firestore, refs)).filter((link) => mayManage(user, link));
+    const links = (await readAll(db, refs)).filter((link) => mayManage(user, link));
     await pLimit(LINKS_AT_ONCE).map(links, (link) => refreshStop(parts, link));
 }

@@ -62,7 +62,7 @@ async function rollUpStep(parts: ServerParts, companyId: string, log: Log): Prom
 
     const additions = rollUpsOf(companyId, events);
     const stored = await readAll(
-        db.firestore,
+        db,
         additions.map(({ id }) => db.rollUps.doc(id)),
     );
     const batch = db.firestore.batch();

@@ -15,8 +15,8 @@ import { derivedId } from '../../../infrastructure/derivedId';
 import type { ServerParts } from '../../../parts';
 import { logTransfer, transferBy } from '../../audit/application/eventLog';
 import { openFiles } from '../../files/application/access';
+import { resultForEach } from '../../files/domain/itemResults';
 import { issueTicket } from './downloadTickets';
-import { eachItem } from './eachItem';
 
 type Row = Pick<TransferEvent, 'id' | 'fileName' | 'sizeBytes'>;
 
@@ -28,7 +28,7 @@ export async function requestDownload(
     const fileIds = items.map(({ fileId }) => fileId);
     const files = await openFiles(parts, caller.user, fileIds, 'download');
     const rows = new Map<string, Row>();
-    const results = await eachItem(caller, items, async ({ downloadId, fileId, versionId }, position) => {
+    const reply = await resultForEach(items, async ({ downloadId, fileId, versionId }, position) => {
         const file = files[position] ?? new Refusal('not_found');
         if (isRefusal(file)) throw file;
         const { storageRef, sizeBytes, checksum, sourceModifiedMs } = await contentOf(parts, file, versionId);
@@ -39,7 +39,7 @@ export async function requestDownload(
         return { ticket, storageRef, sizeBytes, checksum, sourceModifiedMs };
     });
     await logOnce(parts, caller, [...rows.values()]);
-    return { results };
+    return reply;
 }
 
 async function contentOf({ db }: ServerParts, file: StoredFile, versionId: string | undefined): Promise<FileContent> {
@@ -54,7 +54,7 @@ async function logOnce(parts: ServerParts, caller: Caller, rows: Row[]): Promise
     const { db } = parts;
     let refsToCheck: Ref<TransferEvent>[] = [];
     await retryLostRaces(async () => {
-        const logged = await readAll(db.firestore, refsToCheck);
+        const logged = await readAll(db, refsToCheck);
         refsToCheck = rows.map(({ id }) => db.transferEvents.doc(id));
         const unlogged = rows.filter((_row, position) => !logged[position]);
         if (unlogged.length === 0) return;

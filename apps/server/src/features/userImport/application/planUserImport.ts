@@ -18,11 +18,11 @@ export async function planUserImport(
 
     const loginIds = rows.flatMap(({ values }) => values.loginId ?? []);
     const names = await readAll(
-        db.firestore,
+        db,
         loginIds.map((loginId) => db.loginNames.doc(loginNameId(company.id, loginId))),
     );
     const users = await readAll(
-        db.firestore,
+        db,
         names.flatMap((name) => (name ? db.users.doc(name.userId) : [])),
     );
     const usersByLoginId = new Map(users.filter((user) => user !== undefined).map((user) => [user.loginId, user]));
