@@ -1,5 +1,10 @@
 import { getSystemErrorMap } from 'node:util';
 
+import type { RefusalCode } from '@stowgate/shared';
+
+/** A laptop that has left the office network may come back to it, so that refusal passes too. */
+export const PASSING_FAULTS: RefusalCode[] = ['unreachable', 'timeout', 'busy', 'store_unavailable', 'network_denied'];
+
 export function hasErrorCode(error: unknown, ...codes: string[]): boolean {
     return error instanceof Error && 'code' in error && codes.includes(String(error.code));
 }

@@ -17,6 +17,7 @@ export async function connectSignedIn(): Promise<CallClient> {
     throw await whySignedOut(client, login.sessionId).finally(() => client.close());
 }
 
+/** Firestore's SDK is loaded only here, so that the commands that need no listener start sooner. */
 export async function connectLive(): Promise<Client> {
     const [client, { goLive }] = await Promise.all([connectSignedIn(), import('@stowgate/client/live')]);
     return goLive(client);

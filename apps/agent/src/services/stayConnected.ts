@@ -1,16 +1,14 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { Client } from '@stowgate/client';
-import { isRefusal, type Refusal, type RefusalCode } from '@stowgate/shared';
+import { isRefusal, type Refusal } from '@stowgate/shared';
 
+import { PASSING_FAULTS } from '../app/errors';
 import { printNote } from '../terminal/output';
 import { connectLive, whySignedOut } from './connection';
 
 const RECONNECT_AFTER_MS = 12_000;
 const GOODBYE_WITHIN_MS = 3_000;
-
-/** A laptop that has left the office network may come back to it, so that refusal passes too. */
-export const PASSING_FAULTS: RefusalCode[] = ['unreachable', 'timeout', 'busy', 'store_unavailable', 'network_denied'];
 
 type LastingWork = (client: Client, ended: AbortSignal) => Promise<void>;
 

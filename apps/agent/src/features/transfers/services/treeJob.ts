@@ -2,8 +2,7 @@ import type { TransferControl } from '@stowgate/client';
 import { isRefusal, MAX_BATCH_ITEMS, withOwnStop, type RefusalCode } from '@stowgate/shared';
 import pLimit from 'p-limit';
 
-import { reasonOf } from '../../../app/errors';
-import { PASSING_FAULTS } from '../../../services/stayConnected';
+import { PASSING_FAULTS, reasonOf } from '../../../app/errors';
 import { startProgress } from '../../../terminal/progress';
 import { emptyTally, type Tally } from '../domain/tally';
 
