@@ -9,6 +9,7 @@ import {
     trashEntries,
     trashQuery,
 } from '@stowgate/client';
+import { renameEntry } from '@stowgate/server/features/files/application/renameEntry';
 import { settleTrash } from '@stowgate/server/features/files/application/settleTrash';
 import { sweepFiles } from '@stowgate/server/features/files/application/sweepFiles';
 import { trashEntries as trashOnServer } from '@stowgate/server/features/files/application/trashEntries';
@@ -178,6 +179,18 @@ describe('Trash', () => {
             { folderId: home, name: 'first (2).txt' },
             { folderId: ann.myBoxId, name: 'Home' },
         ]);
+    });
+
+    test('a change of case that meets a deletion is told that the file is gone', async () => {
+        const file = fileRef(await put(await top('Case'), 'a.txt'));
+        async function getAll(...refs) {
+            if (refs.some(({ parent }) => parent.id === 'nameClaims')) await trashEntries(ann, [file]);
+            return stack.db.getAll(...refs);
+        }
+        const [parts, caller] = [{ ...stack.parts, db: { ...stack.db, getAll } }, { user: await ann.stored() }];
+        await expect(renameEntry(parts, caller, { ...file, name: 'A.TXT' })).rejects.toMatchObject({
+            code: 'not_found',
+        });
     });
 
     test('what was deleted in one call with its folder is restored into it', async () => {

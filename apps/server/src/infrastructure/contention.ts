@@ -15,6 +15,8 @@ function lostRace(error: unknown): boolean {
     if (!(error instanceof Error && 'code' in error)) return false;
     // How the emulator reports a transaction that contention ended. The SDK does not retry it.
     if (error.code === GrpcStatus.INVALID_ARGUMENT) return /transaction is invalid or closed/i.test(error.message);
+    // What was to be updated has been deleted meanwhile. A missing database has the same code.
+    if (error.code === GrpcStatus.NOT_FOUND) return /no (document|entity) to update/i.test(error.message);
     return LOST_RACE_CODES.includes(error.code) && !lacksIndex(error);
 }
 
