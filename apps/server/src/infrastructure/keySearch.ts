@@ -27,7 +27,7 @@ export async function searchByKeys<Stored extends object>(
     return { kept, sawAll: !candidates };
 }
 
-/** A query can name only one key, so it takes the one that the fewest documents have. */
+/** A query can name only one key, so it takes the rarest. Gives nothing where no document has that one. */
 async function narrowest<Stored extends object>(
     list: Query<Stored, Stored>,
     keys: string[],
@@ -38,5 +38,6 @@ async function narrowest<Stored extends object>(
         .map((key) => list.where('searchKeys', 'array-contains', key));
     if (choices.length < 2) return choices[0];
     const counts = await Promise.all(choices.map((choice) => countMatches(choice.limit(COUNT_UP_TO))));
-    return choices[counts.indexOf(Math.min(...counts))];
+    const fewest = Math.min(...counts);
+    return fewest > 0 ? choices[counts.indexOf(fewest)] : undefined;
 }

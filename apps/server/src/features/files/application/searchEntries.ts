@@ -23,7 +23,7 @@ export async function searchEntries(
     { query }: CallInput<'searchEntries'>,
 ): Promise<CallOutput<'searchEntries'>> {
     const reading = new Reading(db);
-    const lists = inGroupsOf(MAX_IN_VALUES, await visibleRootIds(reading, user)).flatMap((rootIds) =>
+    const lists = (await rootsSearchedTogether(reading, user)).flatMap((rootIds) =>
         (['folders', 'files'] as const).map((list) =>
             entriesIn(db, list).where('rootId', 'in', rootIds).where('deletedAt', '==', null),
         ),
@@ -38,9 +38,11 @@ export async function searchEntries(
     };
 }
 
-async function visibleRootIds(reading: Reading, user: User): Promise<string[]> {
-    const shared = (await sharedFoldersOf(reading, user)).map(({ id }) => id);
-    return heldRight(reading, user, user.myBoxId) ? [user.myBoxId, ...shared] : shared;
+/** My Box goes by itself, so that it has its own rarest word, and no shared folder uses up what is read of it. */
+async function rootsSearchedTogether(reading: Reading, user: User): Promise<string[][]> {
+    const sharedIds = (await sharedFoldersOf(reading, user)).map(({ id }) => id);
+    const shared = inGroupsOf(MAX_IN_VALUES, sharedIds);
+    return heldRight(reading, user, user.myBoxId) ? [[user.myBoxId], ...shared] : shared;
 }
 
 async function hitsAmong(reading: Reading, user: User, candidates: Entry[], query: string): Promise<Entry[]> {
