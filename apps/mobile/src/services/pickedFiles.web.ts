@@ -6,7 +6,9 @@ export const pickedFiles: PickedFiles = {
         // A browser's File is a snapshot: once the file changes on disk, it refuses to be read.
         stat: () => Promise.resolve({ sizeBytes, modifiedMs }),
         async read(offset, length) {
-            const range = browserFiles.get(id)?.slice(offset, offset + length);
+            const file = browserFiles.get(id);
+            // Slicing a small file costs more than reading it.
+            const range = length === sizeBytes ? file : file?.slice(offset, offset + length);
             const bytes = await range?.arrayBuffer().catch(() => undefined);
             if (!bytes) throw unreadablePick();
             return new Uint8Array(bytes);

@@ -1,6 +1,7 @@
 import {
     checkedChunk,
     isRefusal,
+    MAX_BATCH_ITEMS,
     Refusal,
     RELAY_PULSE_MS,
     withOwnStop,
@@ -21,6 +22,8 @@ import { createUploader } from './uploader';
 
 /** Enough to keep several full batches going. The rest wait, and so reserve no space and log no download yet. */
 const JOBS_AT_ONCE = 1_000;
+/** How many a caller should have under way, to keep a full batch of small files at each step. More only hold memory. */
+export const FILES_AT_ONCE = { upload: 4 * MAX_BATCH_ITEMS, download: 2 * MAX_BATCH_ITEMS };
 
 export function createTransferEngine(client: CallClient, platform: TransferPlatform): TransferEngine {
     const line = createLine(client, platform);

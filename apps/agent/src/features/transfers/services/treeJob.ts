@@ -1,13 +1,10 @@
-import type { TransferControl } from '@stowgate/client';
+import { FILES_AT_ONCE, type TransferControl } from '@stowgate/client';
 import { isRefusal, MAX_BATCH_ITEMS, withOwnStop, type RefusalCode } from '@stowgate/shared';
 import pLimit from 'p-limit';
 
 import { PASSING_FAULTS, reasonOf } from '../../../app/errors';
 import { startProgress } from '../../../terminal/progress';
 import { emptyTally, type Tally } from '../domain/tally';
-
-/** Enough to keep a full batch of small files at each step of a transfer. More would only hold memory. */
-const FILES_AT_ONCE = { upload: 4 * MAX_BATCH_ITEMS, download: 2 * MAX_BATCH_ITEMS };
 
 /** Every other file would meet these too. */
 const GENERAL_FAULTS: RefusalCode[] = [...PASSING_FAULTS, 'signed_out', 'locked', 'account_ended', 'device_denied'];

@@ -1,3 +1,4 @@
+import { FILES_AT_ONCE } from '@stowgate/client';
 import { isRefusal, MAX_BATCH_ITEMS, type Refusal } from '@stowgate/shared';
 import { randomUUID } from 'expo-crypto';
 
@@ -9,7 +10,7 @@ import type { TransferStore } from './transferStore';
 
 const SMALL_DOWNLOAD_BYTES = 500_000;
 // The engine paces the bytes. It is given many jobs so that it can batch them, and so that a refusal comes at once.
-const AT_ONCE = { uploads: 2 * MAX_BATCH_ITEMS, smallDownloads: MAX_BATCH_ITEMS, largeDownloads: 2 };
+const AT_ONCE = { uploads: FILES_AT_ONCE.upload, smallDownloads: MAX_BATCH_ITEMS, largeDownloads: 2 };
 /** How often in a row a transfer may lose its connection, without getting further, while the server answers. */
 const MAX_FRUITLESS_TRIES = 3;
 
