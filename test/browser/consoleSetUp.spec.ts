@@ -91,6 +91,7 @@ test('an admin sets up an empty company', async ({ page, company, stack }) => {
         await page.getByRole('switch', { name: 'Block screenshots' }).click();
         await button(page, 'Second factor: Optional').click();
         await pressInDialog(page, 'Required of admins');
+        await expect(page.getByText('Require a second factor of admins only?')).toBeVisible();
         await pressInDialog(page, 'Require it');
         await button(page, 'Longest idle time: Each user chooses').click();
         await pressInDialog(page, '1 hour');

@@ -9,6 +9,13 @@ export interface PolicyQuestion {
     confirmLabel: string;
 }
 
+const SECOND_FACTOR_REQUIRED: Omit<PolicyQuestion, 'title'> = {
+    icon: 'shield-key-outline',
+    consequence:
+        'Whoever must have one and has none is signed out, desktop agents and their backups included. You stay signed in on this device.',
+    confirmLabel: 'Require it',
+};
+
 const QUESTIONS: [applies: (change: Partial<Policy>) => boolean, PolicyQuestion][] = [
     [
         ({ deviceMode }) => deviceMode === 'approval',
@@ -47,13 +54,20 @@ const QUESTIONS: [applies: (change: Partial<Policy>) => boolean, PolicyQuestion]
         },
     ],
     [
-        ({ secondFactor }) => secondFactor === 'admins' || secondFactor === 'all',
+        ({ secondFactor }) => secondFactor === 'admins',
+        { ...SECOND_FACTOR_REQUIRED, title: 'Require a second factor of admins only?' },
+    ],
+    [
+        ({ secondFactor }) => secondFactor === 'all',
+        { ...SECOND_FACTOR_REQUIRED, title: 'Require a second factor of everyone?' },
+    ],
+    [
+        ({ secondFactor }) => secondFactor === 'optional',
         {
-            icon: 'shield-key-outline',
-            title: 'Require a second factor?',
-            consequence:
-                'Whoever must have one and has none is signed out, desktop agents and their backups included. You stay signed in on this device.',
-            confirmLabel: 'Require it',
+            icon: 'shield-off-outline',
+            title: 'Make the second factor optional?',
+            consequence: 'Whoever has one keeps it, and may turn it off. The rest sign in with a password alone.',
+            confirmLabel: 'Make it optional',
         },
     ],
 ];
