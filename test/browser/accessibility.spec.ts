@@ -76,7 +76,7 @@ test('Tab goes through a long list in its order and back, and no window cuts its
         }
     }
 
-    for (const width of [900, 1200]) {
+    for (const width of [1024, 1200]) {
         await page.setViewportSize({ width, height: 600 });
         await expect(page.getByRole('tab', { name: 'Dashboard' })).toBeVisible();
         await expect(page.getByTestId('stowgate.table.row').first()).toBeVisible({ visible: width === 1200 });
@@ -155,5 +155,10 @@ test("with the browser's text at 200%, a small phone cuts and covers nothing", a
         await page.setViewportSize({ width: 640, height: 360 });
         await entry(page, name).evaluate((row) => row.scrollIntoView());
         await expect(entry(page, name)).toBeInViewport({ ratio: 0.95 });
+    });
+
+    await test.step('a wide window gives the side bar and the columns as much more room', async () => {
+        await page.setViewportSize({ width: 2560, height: 1440 });
+        await expectWhole('Modified');
     });
 });

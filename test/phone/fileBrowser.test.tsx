@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import fs from 'node:fs';
 
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { fill, goBack, newCompany, openAppAs, press } from './support/app';
 import { offerDocuments, offerPhotos } from './support/native/files';
@@ -91,4 +92,18 @@ test('previews are shown from a private copy, which leaving and a lock both remo
     await company.admin.call('lockUser', { userId: ann.id });
     await screen.findByText('Account locked by administrator');
     await waitFor(() => expect(previewsKept()).toEqual([]));
+});
+
+test("a tablet's table selects and opens a row, and reads all of it out", async () => {
+    const { company } = await newCompany();
+    const ann = await company.addUser('ann');
+    await (await globalThis.outside.support('files')).upload(ann, ann.myBoxId, 'notes.txt', 'first');
+    Dimensions.set({ window: { ...Dimensions.get('window'), width: 1180, height: 820 } });
+    await openAppAs(ann);
+
+    await press('Select notes.txt', 'checkbox');
+    await screen.findByText('1 selected');
+    await press('Stop selecting');
+    fireEvent.press(screen.getByHintText(/^notes\.txt\. 5 B · .+ · Ann$/));
+    await screen.findByRole('heading', { name: 'notes.txt' });
 });

@@ -25,7 +25,8 @@ jest.mock('firebase/auth', () => ({
 
 Object.assign(globalThis, { fetch: outside.fetch, AbortController: outside.AbortController });
 // The preset's phone has its text at twice the usual size.
-beforeEach(() => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } }));
+const PHONE_WINDOW = { ...Dimensions.get('window'), fontScale: 1 };
+beforeEach(() => Dimensions.set({ window: PHONE_WINDOW }));
 configure({ asyncUtilTimeout: 20_000 });
 
 // Listeners bring changes at any moment, which no act() can cover. The deprecation is React Navigation's.

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TOUCH_TARGET_PT } from '../styles/tokens';
-import { useIsWide } from '../styles/useIsWide';
+import { useIsWide, useWidthScale } from '../styles/useIsWide';
 import { DataList, type DataListProps } from './DataList';
 import { ListRow, type ListRowProps } from './ListRow';
 import { TableHead } from './TableHead';
@@ -32,7 +32,8 @@ export function DataTable<Item extends { id: string }>(props: DataTableProps<Ite
     const isWide = useIsWide(props.fromPt ?? TABLE_FROM_PT);
     const rowCount = source.rows?.length ?? 0;
     const isTable = isWide && rowCount > 0;
-    const actionsWidth = actions && (props.actionsPt ?? TOUCH_TARGET_PT);
+    const scale = useWidthScale();
+    const actionsWidth = actions && (props.actionsPt ?? TOUCH_TARGET_PT) * scale;
     const opener = (item: Item): (() => void) | undefined => (onOpen && canOpen(item) ? () => onOpen(item) : undefined);
     // In a new order the list starts again from its top.
     const arrangement = [isWide, ...columns.map(({ sort }) => sort?.direction)].join();
@@ -44,12 +45,13 @@ export function DataTable<Item extends { id: string }>(props: DataTableProps<Ite
     }
 
     function tableRow(item: Item, index: number): ReactElement {
+        const { title, detail } = row(item);
         const checkbox = selection && {
-            label: `Select ${row(item).title}`,
+            label: `Select ${title}`,
             checked: selection.has(item),
             onToggle: () => selection.toggle(item),
         };
-        const layout = { item, index, columns, checkbox, actionsWidth };
+        const layout = { item, index, columns, checkbox, actionsWidth, summary: `${title}. ${detail ?? ''}` };
         return <TableRow {...layout} actions={actions?.(item)} onPress={opener(item)} />;
     }
 

@@ -7,11 +7,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHasTabBar } from '../app/navigation/tabs';
 import { useOnline } from '../app/state/services';
 import { colors, FLOATING_CLEARANCE_PT, space } from '../styles/tokens';
-import { useIsWide } from '../styles/useIsWide';
+import { useIsWide, useWidthScale } from '../styles/useIsWide';
 import { LiveRegion } from './LiveRegion';
 import { Notice } from './Notice';
 import { PageHeader, type PageHeaderProps } from './PageHeader';
 import { useArrival } from './useArrival';
+
+const WIDEST_PT = 1240;
+const NARROW_PT = 760;
 
 interface PageProps extends PageHeaderProps, PropsWithChildren {
     /** `form` scrolls in a narrow column and `board` in a wide one. `list` leaves the scrolling to its DataList. */
@@ -32,7 +35,8 @@ export function Page(props: PageProps): ReactElement {
     const screen = useArrival(header.title, useIsFocused());
     const marginBottom = useHasTabBar() && isTab ? 0 : bottom;
     const safeArea = { paddingTop: top, paddingLeft: left, paddingRight: right, marginBottom };
-    const column = [styles.column, isWide && styles.roomy, narrow && styles.narrow];
+    const maxWidth = (narrow ? NARROW_PT : WIDEST_PT) * useWidthScale();
+    const column = [styles.column, isWide && styles.roomy, { maxWidth }];
     const head = (
         <View style={[column, styles.head, isWide && styles.roomyHead]}>
             <PageHeader {...header} isTab={isTab} />
@@ -77,9 +81,8 @@ const styles = StyleSheet.create({
     page: { flex: 1, backgroundColor: colors.canvas },
     fill: { flex: 1 },
     grow: { flexGrow: 1 },
-    column: { width: '100%', maxWidth: 1240, alignSelf: 'center', paddingHorizontal: space.md },
+    column: { width: '100%', alignSelf: 'center', paddingHorizontal: space.md },
     roomy: { paddingHorizontal: space.xl },
-    narrow: { maxWidth: 760 },
     head: { paddingVertical: 12 },
     banner: { marginTop: space.sm },
     roomyHead: { paddingVertical: space.lg },

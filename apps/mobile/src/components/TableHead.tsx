@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radius, TOUCH_TARGET_PT } from '../styles/tokens';
+import { useWidthScale } from '../styles/useIsWide';
 import { Checkbox } from './Checkbox';
 import { Icon } from './Icon';
 import { tableLayout, widthOf, type Column, type RowSelection } from './tableLayout';
@@ -38,13 +39,14 @@ export function TableHead<Item>({ columns, selection, actionsWidth }: TableHeadP
 
 function ColumnHead<Item>({ column }: { column: Column<Item> }): ReactElement {
     const { title, sort } = column;
+    const width = widthOf(column, useWidthScale());
     const words = (
         <Words size="overline" color="secondary" numberOfLines={1}>
             {title}
         </Words>
     );
     return (
-        <View role="columnheader" aria-label={title} aria-sort={sort?.direction} style={widthOf(column)}>
+        <View role="columnheader" aria-label={title} aria-sort={sort?.direction} style={width}>
             {sort ? (
                 <Tappable
                     aria-label={`Sort by ${title.toLowerCase()}`}

@@ -1,7 +1,8 @@
-import { useId, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useId, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { colors, radius, space } from '../styles/tokens';
+import { useWidthScale } from '../styles/useIsWide';
 import { Checkbox, type CheckboxProps } from './Checkbox';
 import { tableLayout, widthOf, type Column } from './tableLayout';
 import { Tappable } from './Tappable';
@@ -15,6 +16,8 @@ interface TableRowProps<Item> {
     item: Item;
     index: number;
     columns: Column<Item>[];
+    /** What a tablet reads out after the first cell. A browser reads the cells. */
+    summary: string;
     checkbox?: CheckboxProps;
     actions?: ReactNode;
     actionsWidth?: number;
@@ -23,15 +26,21 @@ interface TableRowProps<Item> {
 
 /** A pointer may press it anywhere. A button can hold no cells, so the keyboard and screen readers get one in the first. */
 export function TableRow<Item>(props: TableRowProps<Item>): ReactElement {
-    const { item, index, columns, checkbox, actions, actionsWidth, onPress } = props;
+    const { item, index, columns, summary, checkbox, actions, actionsWidth, onPress } = props;
     const cellsId = useId();
+    const scale = useWidthScale();
 
     function cell(column: Column<Item>, position: number): ReactElement {
         const content = <CellContent content={column.cell(item)} />;
         return (
-            <View key={column.title} role="cell" style={[tableLayout.cell, widthOf(column)]}>
+            <View key={column.title} role="cell" style={[tableLayout.cell, widthOf(column, scale)]}>
                 {onPress && position === 0 ? (
-                    <Tappable aria-labelledby={cellsId} onPress={onPress} style={[tableLayout.cell, styles.opener]}>
+                    <Tappable
+                        aria-describedby={cellsId}
+                        accessibilityHint={summary}
+                        onPress={onPress}
+                        style={[tableLayout.cell, styles.opener]}
+                    >
                         {content}
                     </Tappable>
                 ) : (
@@ -50,18 +59,14 @@ export function TableRow<Item>(props: TableRowProps<Item>): ReactElement {
     const cells = (
         <>
             {checkbox && (
-                <View role="cell">
+                <ControlCell>
                     <Checkbox {...checkbox} />
-                </View>
+                </ControlCell>
             )}
             <View id={cellsId} style={[tableLayout.cells, checkbox && tableLayout.afterCheckbox, styles.cells]}>
                 {columns.map(cell)}
             </View>
-            {actionsWidth !== undefined && (
-                <View role="cell" style={[styles.actions, { width: actionsWidth }]}>
-                    {actions}
-                </View>
-            )}
+            {actionsWidth !== undefined && <ControlCell width={actionsWidth}>{actions}</ControlCell>}
         </>
     );
     return onPress ? (
@@ -70,6 +75,15 @@ export function TableRow<Item>(props: TableRowProps<Item>): ReactElement {
         </Tappable>
     ) : (
         <View {...row}>{cells}</View>
+    );
+}
+
+/** Takes the presses that narrowly miss its control, or meet a disabled one, so that they do not open the row. */
+function ControlCell({ width, children }: PropsWithChildren<{ width?: number }>): ReactElement {
+    return (
+        <Pressable role="cell" accessible={false} tabIndex={-1} style={[styles.control, { width }]}>
+            {children}
+        </Pressable>
     );
 }
 
@@ -88,5 +102,5 @@ const styles = StyleSheet.create({
     cells: { minHeight: ROW_PT },
     // The row shows the hover.
     opener: { flex: 1, minHeight: ROW_PT, borderRadius: radius.sm, backgroundColor: 'transparent' },
-    actions: { alignItems: 'flex-end' },
+    control: { alignSelf: 'stretch', alignItems: 'flex-end', justifyContent: 'center', cursor: 'auto' },
 });

@@ -3,8 +3,11 @@ import { StyleSheet, type ViewStyle } from 'react-native';
 
 import { space } from '../styles/tokens';
 
-export interface Column<Item> extends Pick<ViewStyle, 'flex' | 'width' | 'minWidth'> {
+export interface Column<Item> {
     title: string;
+    /** Its share of the width. Without it, it is `minWidth` wide. */
+    flex?: number;
+    minWidth?: number;
     /** Text, or something that is not pressable, such as a pill. */
     cell: (item: Item) => ReactNode;
     sort?: { direction: 'ascending' | 'descending' | undefined; disabled: boolean; onPress: () => void };
@@ -19,8 +22,8 @@ export interface RowSelection<Item> {
     toggleAll: () => void;
 }
 
-export function widthOf<Item>({ flex, width, minWidth = 0 }: Column<Item>): ViewStyle {
-    return { flex, width, minWidth };
+export function widthOf<Item>({ flex, minWidth = 0 }: Column<Item>, scale: number): ViewStyle {
+    return flex ? { flex, minWidth: minWidth * scale } : { width: minWidth * scale };
 }
 
 /** Shared by the rows and their head, so that they line up. */

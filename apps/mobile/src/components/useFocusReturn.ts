@@ -1,2 +1,2 @@
 /** A phone's screen reader finds its own way back from a Modal. */
-export function useFocusReturn(): void {}
+export function useFocusReturn(_options?: { isModal: boolean }): void {}

@@ -52,7 +52,7 @@ export const shadows = {
 export const TOUCH_TARGET_PT = 44;
 /** The height of a page's header without a subtitle. */
 export const HEADER_PT = 48;
-export const WIDE_FROM_PT = 900;
+export const WIDE_FROM_PT = 1024;
 /** What a list leaves free at its end, so that the Transfers button never covers its last row. */
 export const FLOATING_CLEARANCE_PT = 88;
 /** The height of the tab bar with its margins, above the home bar. */

@@ -3,7 +3,11 @@ import { useWindowDimensions } from 'react-native';
 import { useTextScale } from './textScale';
 import { WIDE_FROM_PT } from './tokens';
 
-/** Larger text needs a window that is wider by as much. */
+/** Larger text needs windows and columns that are wider by as much. */
+export function useWidthScale(): number {
+    return Math.max(useTextScale(), 1);
+}
+
 export function useIsWide(fromPt = WIDE_FROM_PT): boolean {
-    return useWindowDimensions().width >= fromPt * Math.max(useTextScale(), 1);
+    return useWindowDimensions().width >= fromPt * useWidthScale();
 }

@@ -8,9 +8,12 @@ import { Logo } from '../../components/Logo';
 import { Tappable } from '../../components/Tappable';
 import { Words } from '../../components/Words';
 import { colors, radius, space, TOUCH_TARGET_PT } from '../../styles/tokens';
+import { useWidthScale } from '../../styles/useIsWide';
 import { useAccount } from '../state/account';
 import { SCREENS, TABS, useAllowed } from './destinations';
 import { useAppNavigation } from './hooks';
+
+const BAR_PT = 248;
 
 interface SideBarProps {
     /** The open tab and each screen above it. The last of them that the bar lists is marked. */
@@ -26,9 +29,10 @@ export function SideBar({ trail, onOpenSection }: SideBarProps): ReactElement {
         consoleEntry ? [{ name, title, icon: consoleEntry.icon }] : [],
     );
     const active = trail.findLast((step) => [...tabs, ...sections].some(({ name }) => name === step)) ?? tabs[0]?.name;
+    const bar = [styles.bar, { width: BAR_PT * useWidthScale() }];
 
     return (
-        <SafeAreaView role="navigation" aria-label="Main" edges={['top', 'bottom', 'left']} style={styles.bar}>
+        <SafeAreaView role="navigation" aria-label="Main" edges={['top', 'bottom', 'left']} style={bar}>
             <View style={styles.brand}>
                 <Logo size={36} />
                 <Words size="heading">Stowgate</Words>
@@ -97,7 +101,7 @@ function Item({ title, icon, selected, nested, onPress }: ItemProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-    bar: { width: 248, borderRightWidth: 1, borderColor: colors.border, backgroundColor: colors.inset },
+    bar: { borderRightWidth: 1, borderColor: colors.border, backgroundColor: colors.inset },
     brand: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: space.lg },
     items: { gap: space.xxs, paddingHorizontal: 12 },
     item: {

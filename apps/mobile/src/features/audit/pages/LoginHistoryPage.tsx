@@ -27,7 +27,7 @@ const resultPill = ({ result }: LoginEvent): ReactElement => (
 );
 
 const COLUMNS: Column<LoginEvent>[] = [
-    { title: 'Result', flex: 1.8, cell: resultPill },
+    { title: 'Result', flex: 1.8, minWidth: 128, cell: resultPill },
     { title: 'User', flex: 2, cell: who },
     { title: 'Device', flex: 2.6, cell: device },
     { title: 'Location', flex: 2.4, cell: (event) => event.location },

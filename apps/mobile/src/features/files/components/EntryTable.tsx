@@ -1,3 +1,4 @@
+import type { ListingOrder } from '@stowgate/client';
 import { formatDateTime, formatSize } from '@stowgate/shared';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -10,7 +11,7 @@ import type { Column } from '../../../components/tableLayout';
 import { Words } from '../../../components/Words';
 import { space, WIDE_FROM_PT, type Tone } from '../../../styles/tokens';
 
-type SortField = 'name' | 'size' | 'modified';
+type SortField = ListingOrder['by'];
 
 export interface EntryFacts {
     name: string;
@@ -44,10 +45,10 @@ export function EntryTable<Item extends { id: string }>(props: EntryTableProps<I
 
     const columns: Column<Item>[] = [
         { title: 'Name', flex: 3, sort: sortBy('name'), cell: (item) => nameCell(factsOf(item)) },
-        { title: 'Size', width: 72, sort: sortBy('size'), cell: (item) => quietCell(sizeOf(factsOf(item))) },
+        { title: 'Size', minWidth: 72, sort: sortBy('size'), cell: (item) => quietCell(sizeOf(factsOf(item))) },
         {
             title: modifiedTitle,
-            width: 140,
+            minWidth: 140,
             sort: sortBy('modified'),
             cell: (item) => quietCell(formatDateTime(factsOf(item).modifiedAt)),
         },

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Button, IconButton } from '../../../components/Button';
 import { Row } from '../../../components/Row';
 import type { MenuItem } from '../../../components/Sheet';
+import { useFocusReturn } from '../../../components/useFocusReturn';
 import { Words } from '../../../components/Words';
 import { TOUCH_TARGET_PT } from '../../../styles/tokens';
 import { useIsWide } from '../../../styles/useIsWide';
@@ -11,6 +12,7 @@ import type { Selection } from '../hooks/useSelection';
 
 export function SelectionBar({ selection, actions }: { selection: Selection; actions: MenuItem[] }): ReactElement {
     const isWide = useIsWide();
+    useFocusReturn({ isModal: false });
     return (
         <Row wrap>
             <IconButton label="Stop selecting" icon="close" kind="secondary" onPress={selection.end} />

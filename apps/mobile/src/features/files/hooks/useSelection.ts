@@ -2,20 +2,16 @@ import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
 import { useAction } from '../../../app/state/useAction';
+import type { RowSelection } from '../../../components/tableLayout';
 import { useBackButton } from '../../../components/useBackButton';
 import type { Entry } from '../domain/entries';
 import type { Listing } from './useEntries';
 
-export interface Selection {
-    active: boolean;
+export interface Selection extends RowSelection<Entry> {
     entries: Entry[];
-    hasAll: boolean;
     /** While the rest of a long list is being read for Select all. */
     busy: boolean;
-    has: (entry: Entry) => boolean;
     begin: () => void;
-    toggle: (entry: Entry) => void;
-    toggleAll: () => void;
     end: () => void;
 }
 
