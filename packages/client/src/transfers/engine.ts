@@ -20,10 +20,10 @@ import { createSlots } from './slots';
 import type { DownloadOrigin, DownloadSink, TransferControl, TransferEngine, TransferPlatform } from './types';
 import { createUploader } from './uploader';
 
-/** Enough to keep several full batches going. The rest wait, and so reserve no space and log no download yet. */
-const JOBS_AT_ONCE = 1_000;
 /** How many a caller should have under way, to keep a full batch of small files at each step. More only hold memory. */
 export const FILES_AT_ONCE = { upload: 4 * MAX_BATCH_ITEMS, download: 2 * MAX_BATCH_ITEMS };
+/** The rest wait, and so reserve no space and log no download yet. */
+const JOBS_AT_ONCE = FILES_AT_ONCE.upload + FILES_AT_ONCE.download;
 
 export function createTransferEngine(client: CallClient, platform: TransferPlatform): TransferEngine {
     const line = createLine(client, platform);
