@@ -11,6 +11,10 @@ export function lacksIndex(error: unknown): boolean {
     return error instanceof Error && /query requires .*index/.test(error.message);
 }
 
+export function metChangedDocument(error: unknown): boolean {
+    return error instanceof Error && 'code' in error && error.code === GrpcStatus.FAILED_PRECONDITION;
+}
+
 function lostRace(error: unknown): boolean {
     if (!(error instanceof Error && 'code' in error)) return false;
     // How the emulator reports a transaction that contention ended. The SDK does not retry it.

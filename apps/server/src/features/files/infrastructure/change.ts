@@ -1,6 +1,6 @@
 import { FieldValue, type DocumentData, type DocumentReference } from 'firebase-admin/firestore';
 
-import { retryLostRaces } from '../../../infrastructure/contention';
+import { metChangedDocument, retryLostRaces } from '../../../infrastructure/contention';
 import type { Database, Ref } from '../../../infrastructure/database';
 import { Reading } from './reading';
 
@@ -19,13 +19,14 @@ export class Change extends Reading {
     constructor(
         db: Database,
         private readonly isFirstTry: boolean,
+        private readonly mayGuess: boolean,
     ) {
         super(db);
     }
 
-    /** Spares a first try the reads of what is nearly always new. Creating each of them then tests the guess. */
+    /** Spares the reads of what is nearly always new. Creating each of them then tests the guess. */
     guessAbsent(refs: DocumentReference[]): void {
-        for (const { path } of this.isFirstTry ? refs : []) {
+        for (const { path } of this.mayGuess ? refs : []) {
             this.documents.set(path, undefined);
             this.guesses.push(path);
         }
@@ -94,13 +95,21 @@ export class Change extends Reading {
 /** Commits what `plan` wrote, and plans again from fresh reads whenever another commit got there first. */
 export function commitChange<Result>(db: Database, plan: (change: Change) => Promise<Result>): Promise<Result> {
     let tries = 0;
+    let mayGuess = true;
     return retryLostRaces(async function attempt(): Promise<Result> {
-        const change = new Change(db, (tries += 1) === 1);
+        const change = new Change(db, (tries += 1) === 1, mayGuess);
         const planned = plan(change);
         await Promise.allSettled([planned]);
-        if (change.needsSecondLook()) return attempt();
+        if (change.needsSecondLook()) {
+            mayGuess = false;
+            return attempt();
+        }
         const result = await planned;
-        await change.commit();
+        await change.commit().catch((error: unknown) => {
+            // A batch of uploads often loses to the batch before it, which says nothing against the guess.
+            mayGuess &&= metChangedDocument(error);
+            throw error;
+        });
         return result;
     });
 }
