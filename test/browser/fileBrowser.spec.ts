@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import { createFolderMaker } from '@stowgate/client';
 
 import { upload } from '../support/files';
@@ -136,6 +136,14 @@ test('a folder is made and filled, and its files are renamed, copied, found, del
     await checkScreen(page, 'files-trash');
     await chooseFromRowMenu(page, 'Acme Inc.', 'Restore');
     await expectListed(page, ['budget.txt']);
+    await test.step('a failure shows even if its dialog was closed meanwhile', async () => {
+        const held = new Promise<Route>((hold) => page.route('**/emptyTrash', hold, { times: 1 }));
+        await button(page, 'Empty Trash').click();
+        await pressInDialog(page, 'Delete for good');
+        await pressInDialog(page, 'Close');
+        await (await held).continue({ postData: { data: { rootId: randomUUID(), deletedUpTo: new Date() } } });
+        await expect(page.getByRole('alert')).toBeVisible();
+    });
     await button(page, 'Empty Trash').click();
     await pressInDialog(page, 'Delete for good');
     await expect(page.getByText('Trash is empty')).toBeVisible();

@@ -1,6 +1,7 @@
-import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useRef, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useToasts } from '../app/state/toasts';
 import { useAction } from '../app/state/useAction';
 import { space } from '../styles/tokens';
 import { Button } from './Button';
@@ -66,10 +67,22 @@ interface ConfirmDialogProps extends DialogContent {
 /** Closes once `onConfirm` has worked, and stays to show why if it has not. */
 export function ConfirmDialog({ confirmLabel, onConfirm, ...content }: ConfirmDialogProps): ReactElement {
     const [failure, setFailure] = useState<string>();
-    const { run, busy } = useAction(() => onConfirm().then(content.onClose), setFailure);
+    const toasts = useToasts();
+    // Closing stops no work that has begun. Its end must then close no other dialog, and a failure must still show.
+    const wasClosed = useRef(false);
+    function close(): void {
+        if (!wasClosed.current) content.onClose();
+        wasClosed.current = true;
+    }
+    const { run, busy } = useAction(
+        () => onConfirm().then(close),
+        (message) => (wasClosed.current ? toasts.failure : setFailure)(message),
+    );
     return (
         <Dialog
             {...content}
+            closeLabel={busy ? 'Close' : content.closeLabel}
+            onClose={close}
             failure={busy ? undefined : failure}
             action={{ label: confirmLabel, onPress: run, busy }}
         />
