@@ -1,7 +1,6 @@
-import { useRef, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { useToasts } from '../app/state/toasts';
 import { useAction } from '../app/state/useAction';
 import { space } from '../styles/tokens';
 import { Button } from './Button';
@@ -9,6 +8,7 @@ import { IconTile, type IconName } from './Icon';
 import { Notice } from './Notice';
 import { Overlay } from './Overlay';
 import { Row } from './Row';
+import { useClosing } from './useClosing';
 import { Words } from './Words';
 
 interface DialogContent extends PropsWithChildren {
@@ -51,7 +51,7 @@ export function Dialog(props: DialogProps): ReactElement {
                 {props.children}
                 <Notice tone="danger" message={failure} />
                 <Row wrap>
-                    <Button label={closeLabel} kind="secondary" grow onPress={onClose} />
+                    <Button label={action?.busy ? 'Close' : closeLabel} kind="secondary" grow onPress={onClose} />
                     {action && <Button {...action} kind={danger ? 'danger' : 'primary'} grow />}
                 </Row>
             </ScrollView>
@@ -67,21 +67,11 @@ interface ConfirmDialogProps extends DialogContent {
 /** Closes once `onConfirm` has worked, and stays to show why if it has not. */
 export function ConfirmDialog({ confirmLabel, onConfirm, ...content }: ConfirmDialogProps): ReactElement {
     const [failure, setFailure] = useState<string>();
-    const toasts = useToasts();
-    // Closing stops no work that has begun. Its end must then close no other dialog, and a failure must still show.
-    const wasClosed = useRef(false);
-    function close(): void {
-        if (!wasClosed.current) content.onClose();
-        wasClosed.current = true;
-    }
-    const { run, busy } = useAction(
-        () => onConfirm().then(close),
-        (message) => (wasClosed.current ? toasts.failure : setFailure)(message),
-    );
+    const { close, fail } = useClosing(content.onClose);
+    const { run, busy } = useAction(() => onConfirm().then(close, fail), setFailure);
     return (
         <Dialog
             {...content}
-            closeLabel={busy ? 'Close' : content.closeLabel}
             onClose={close}
             failure={busy ? undefined : failure}
             action={{ label: confirmLabel, onPress: run, busy }}

@@ -3,13 +3,15 @@ import type { ReactElement } from 'react';
 
 import { useSchemaForm } from '../../../app/state/useSchemaForm';
 import { Dialog } from '../../../components/Dialog';
+import { useClosing } from '../../../components/useClosing';
 import { useConsoleCall } from '../hooks/useConsoleCall';
 import { TemporaryPassword } from './TemporaryPassword';
 
 export function ResetPasswordDialog({ user, onClose }: { user: User; onClose: () => void }): ReactElement {
     const call = useConsoleCall();
+    const { close, fail } = useClosing(onClose);
     const form = useSchemaForm(passwordResetSchema, { userId: user.id, password: '' }, (reset) =>
-        call('resetPassword', reset, 'Password reset').then(onClose),
+        call('resetPassword', reset, 'Password reset').then(close, fail),
     );
     return (
         <Dialog
@@ -19,7 +21,7 @@ export function ResetPasswordDialog({ user, onClose }: { user: User; onClose: ()
             consequence="They are signed out on every device, and told of the reset at each sign-in for 30 days."
             failure={form.failure}
             action={{ label: 'Reset', onPress: form.submit, busy: form.busy }}
-            onClose={onClose}
+            onClose={close}
         >
             <TemporaryPassword
                 control={form.control}

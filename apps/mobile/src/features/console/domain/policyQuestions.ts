@@ -9,12 +9,7 @@ export interface PolicyQuestion {
     confirmLabel: string;
 }
 
-const SECOND_FACTOR_REQUIRED: Omit<PolicyQuestion, 'title'> = {
-    icon: 'shield-key-outline',
-    consequence:
-        'Whoever must have one and has none is signed out, desktop agents and their backups included. You stay signed in on this device.',
-    confirmLabel: 'Require it',
-};
+const SIGNED_OUT = 'signed out, desktop agents and their backups included. You stay signed in on this device.';
 
 const QUESTIONS: [applies: (change: Partial<Policy>) => boolean, PolicyQuestion][] = [
     [
@@ -55,11 +50,21 @@ const QUESTIONS: [applies: (change: Partial<Policy>) => boolean, PolicyQuestion]
     ],
     [
         ({ secondFactor }) => secondFactor === 'admins',
-        { ...SECOND_FACTOR_REQUIRED, title: 'Require a second factor of admins only?' },
+        {
+            icon: 'shield-key-outline',
+            title: 'Require a second factor of admins only?',
+            consequence: `Everyone else may do without. Admins who have none are ${SIGNED_OUT}`,
+            confirmLabel: 'Require it',
+        },
     ],
     [
         ({ secondFactor }) => secondFactor === 'all',
-        { ...SECOND_FACTOR_REQUIRED, title: 'Require a second factor of everyone?' },
+        {
+            icon: 'shield-key-outline',
+            title: 'Require a second factor of everyone?',
+            consequence: `Whoever has none is ${SIGNED_OUT}`,
+            confirmLabel: 'Require it',
+        },
     ],
     [
         ({ secondFactor }) => secondFactor === 'optional',

@@ -10,6 +10,7 @@ import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
 import { Overlay } from '../../../components/Overlay';
 import { Row } from '../../../components/Row';
+import { useClosing } from '../../../components/useClosing';
 import { Words } from '../../../components/Words';
 import { space } from '../../../styles/tokens';
 import { useIsWide } from '../../../styles/useIsWide';
@@ -30,10 +31,11 @@ interface DestinationPickerProps {
 export function DestinationPicker({ purpose, entries, onChoose, onClose }: DestinationPickerProps): ReactElement {
     const { crumbs, folders, enter, chosen, obstacle } = useDestination(purpose, entries);
     const [failure, setFailure] = useState<string>();
-    const { run, busy } = useAction((destination: NamedFolder) => onChoose(destination).then(onClose), setFailure);
+    const { close, fail } = useClosing(onClose);
+    const { run, busy } = useAction((destination: NamedFolder) => onChoose(destination).then(close, fail), setFailure);
     const title = `${VERBS[purpose]} ${describeEntries(entries)}`;
     return (
-        <Overlay label={title} position={useIsWide() ? 'center' : 'flex-end'} onClose={onClose}>
+        <Overlay label={title} position={useIsWide() ? 'center' : 'flex-end'} onClose={close}>
             <ScrollView
                 bounces={false}
                 keyboardShouldPersistTaps="handled"
@@ -55,7 +57,7 @@ export function DestinationPicker({ purpose, entries, onChoose, onClose }: Desti
                 <Notice tone="danger" message={busy ? undefined : failure} />
             </ScrollView>
             <Row wrap style={styles.buttons}>
-                <Button label="Cancel" kind="secondary" grow onPress={onClose} />
+                <Button label={busy ? 'Close' : 'Cancel'} kind="secondary" grow onPress={close} />
                 <Button
                     label={`${VERBS[purpose]} here`}
                     grow

@@ -7,6 +7,7 @@ import { useSchemaForm } from '../../../app/state/useSchemaForm';
 import { Dialog } from '../../../components/Dialog';
 import { FormText } from '../../../components/FormFields';
 import type { IconName } from '../../../components/Icon';
+import { useClosing } from '../../../components/useClosing';
 
 const nameFormSchema = z.object({ name: entryNameSchema });
 
@@ -29,11 +30,12 @@ export function NameDialog({ confirmLabel, currentName = '', onSave, ...dialog }
     const [requestId] = useState(() => randomUUID());
     // Typing replaces the name and leaves its extension. Once the caret has moved, it is the user's.
     const [selection, setSelection] = useState(currentName ? stemOf(currentName) : undefined);
+    const { close, fail } = useClosing(dialog.onClose);
     const { control, submit, busy, failure } = useSchemaForm(nameFormSchema, { name: currentName }, ({ name }) =>
-        onSave(name, requestId).then(dialog.onClose),
+        onSave(name, requestId).then(close, fail),
     );
     return (
-        <Dialog {...dialog} failure={failure} action={{ label: confirmLabel, onPress: submit, busy }}>
+        <Dialog {...dialog} onClose={close} failure={failure} action={{ label: confirmLabel, onPress: submit, busy }}>
             <FormText
                 control={control}
                 name="name"

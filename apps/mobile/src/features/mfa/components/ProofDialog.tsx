@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useSchemaForm } from '../../../app/state/useSchemaForm';
 import { Dialog } from '../../../components/Dialog';
 import { FormText } from '../../../components/FormFields';
+import { useClosing } from '../../../components/useClosing';
 import { enterMovesTo, enterSubmits } from '../../auth/components/enterKey';
 import { CodeField } from './CodeField';
 
@@ -37,7 +38,10 @@ interface ProofDialogProps {
 export function ProofDialog({ change, onProof, onClose }: ProofDialogProps): ReactElement {
     const { label, ...words } = CHANGES[change];
     const needsCode = change !== 'setUp';
-    const form = useSchemaForm(proofSchema, { password: '', code: needsCode ? '' : undefined }, onProof);
+    const { close, fail } = useClosing(onClose);
+    const form = useSchemaForm(proofSchema, { password: '', code: needsCode ? '' : undefined }, (proof) =>
+        onProof(proof).catch(fail),
+    );
     return (
         <Dialog
             {...words}
@@ -45,7 +49,7 @@ export function ProofDialog({ change, onProof, onClose }: ProofDialogProps): Rea
             danger={change === 'turnOff'}
             failure={form.failure}
             action={{ label, onPress: form.submit, busy: form.busy }}
-            onClose={onClose}
+            onClose={close}
         >
             <FormText
                 {...(needsCode ? enterMovesTo(form, 'code') : enterSubmits(form))}
